@@ -1,0 +1,22 @@
+export const addFood = {
+  addFood: {
+    changeMeal: "{{meal}}, change meal",
+    chooseMeal: "Add to",
+    search: "Search foods",
+    clearSearch: "Clear search",
+    lists: "Food lists",
+    recent: "Recent",
+    myFoods: "My Foods",
+    results: "Results",
+    createFood: "Create food",
+    log: "Log {{name}}",
+    noRecentTitle: "No recent foods",
+    noRecentMessage: "Foods that you log come back here, one tap away.",
+    noOwnTitle: "No foods of your own",
+    noOwnMessage: "Create one from its label and it stays here.",
+    typeMoreTitle: "Search for a food",
+    typeMoreMessage: "Type at least 2 characters.",
+    noResultsTitle: "Nothing found",
+    noResultsMessage: "Try other words, or create the food yourself.",
+  },
+};

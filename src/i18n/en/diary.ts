@@ -1,0 +1,32 @@
+export const diary = {
+  diary: {
+    openCalendar: "Open calendar",
+    dayProgress: "{{day}}, {{eaten}} of {{budget}} kcal",
+    target: "Target",
+    eaten: "Eaten",
+    burned: "Burned",
+    burnedNotCounted: "Burned, not added",
+    remaining: "remaining",
+    over: "over",
+    summary: "Nutrition breakdown. {{balance}}. Target {{target}}, eaten {{eaten}}",
+    ofTarget: "{{value}} / {{target}}",
+    macroProgress: "{{grams}}/{{target}} g",
+    nothingLogged: "Nothing logged",
+    addTo: "Add to {{meal}}",
+    added: "{{name}} added to {{meal}}",
+    unnamedEntry: "Quick add",
+  },
+  portion: {
+    title: "Portion",
+    amount: "Amount",
+    unit: "Unit",
+    meal: "Meal",
+    per100: "Per 100 {{unit}}: {{kcal}}, {{protein}} protein, {{carbs}} carbs, {{fat}} fat",
+    editFood: "Edit food",
+  },
+  entry: {
+    title: "Edit entry",
+    name: "Name",
+    delete: "Delete entry",
+  },
+};

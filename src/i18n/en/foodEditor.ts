@@ -1,0 +1,23 @@
+export const foodEditor = {
+  foodEditor: {
+    newTitle: "New food",
+    editTitle: "Edit food",
+    name: "Name",
+    brand: "Brand",
+    barcode: "Barcode",
+    badBarcode: "A barcode has 8 to 14 digits.",
+    measuredIn: "Measured in",
+    baseUnits: { g: "Grams", ml: "Millilitres" },
+    per100: "Per 100 {{unit}}",
+    portions: "Serving and portions",
+    servingSize: "Serving size",
+    portionName: "Portion {{number}} name",
+    portionSize: "Portion {{number}} size",
+    portionExample: "slice",
+    portionTaken: "This food already has a unit of that name.",
+    addPortion: "Add a portion",
+    removePortion: "Remove portion {{number}}",
+    delete: "Delete food",
+    keepsEntries: "Entries that you have already logged keep their values.",
+  },
+};

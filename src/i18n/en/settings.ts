@@ -1,0 +1,8 @@
+export const settings = {
+  settings: {
+    you: "You",
+    water: "Water",
+    units: "Units",
+    unitSystems: { metric: "Metric", imperial: "Imperial" },
+  },
+};
