@@ -1,0 +1,55 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import AddFoodScreen from "@/app/modals/AddFoodScreen";
+import AddWeightScreen from "@/app/modals/AddWeightScreen";
+import BreakdownScreen from "@/app/modals/BreakdownScreen";
+import ContainersScreen from "@/app/modals/ContainersScreen";
+import DrinkEditScreen from "@/app/modals/DrinkEditScreen";
+import EntryEditScreen from "@/app/modals/EntryEditScreen";
+import FoodEditorScreen from "@/app/modals/FoodEditorScreen";
+import GoalsScreen from "@/app/modals/GoalsScreen";
+import PortionScreen from "@/app/modals/PortionScreen";
+import ProfileScreen from "@/app/modals/ProfileScreen";
+import BodyStepScreen from "@/app/onboarding/BodyStepScreen";
+import HabitsStepScreen from "@/app/onboarding/HabitsStepScreen";
+import TargetsStepScreen from "@/app/onboarding/TargetsStepScreen";
+import WelcomeScreen from "@/app/onboarding/WelcomeScreen";
+import { useIsSetUp, useNeedsSetUp } from "@/src/hooks/useProfile";
+import { tabs } from "./tabs";
+
+/** Whether there is a profile decides between onboarding and the diary. */
+export const rootStack = createNativeStackNavigator({
+  screenOptions: { headerShown: false },
+  groups: {
+    Onboarding: {
+      if: useNeedsSetUp,
+      screens: {
+        Welcome: WelcomeScreen,
+        BodyStep: BodyStepScreen,
+        HabitsStep: HabitsStepScreen,
+        TargetsStep: TargetsStepScreen,
+      },
+    },
+    Diary: {
+      if: useIsSetUp,
+      screens: {
+        Tabs: tabs,
+        AddFood: AddFoodScreen,
+        Portion: PortionScreen,
+        FoodEditor: FoodEditorScreen,
+        EntryEdit: EntryEditScreen,
+        Breakdown: BreakdownScreen,
+        DrinkEdit: DrinkEditScreen,
+        Containers: ContainersScreen,
+        AddWeight: AddWeightScreen,
+        Profile: ProfileScreen,
+        Goals: GoalsScreen,
+      },
+    },
+  },
+});
+
+type RootStack = typeof rootStack;
+
+declare module "@react-navigation/core" {
+  interface RootNavigator extends RootStack {}
+}

@@ -1,0 +1,51 @@
+import { useNavigation, type StaticScreenProps } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import Page from "@/src/components/layout/Page";
+import TabHeader from "@/src/components/navigation/TabHeader";
+import RowGroup from "@/src/components/ui/RowGroup";
+import ContainersRow from "@/src/components/water/ContainersRow";
+import CustomDrink from "@/src/components/water/CustomDrink";
+import DrinkList from "@/src/components/water/DrinkList";
+import WaterButtons from "@/src/components/water/WaterButtons";
+import WaterGlobe from "@/src/components/water/WaterGlobe";
+import { nameDay } from "@/src/features/days/dayNames";
+import { reportFailure } from "@/src/hooks/reportFailure";
+import { useToday } from "@/src/hooks/useDays";
+import { useRecordActions } from "@/src/hooks/useRecordActions";
+import { useWaterEntries, useWaterProgress } from "@/src/hooks/useWater";
+import { t } from "@/src/i18n";
+import type { Day } from "@/src/records/fields";
+
+/** It shows today, unless it was opened from another day's water card. */
+type Props = StaticScreenProps<{ day?: Day } | undefined>;
+
+export default function WaterScreen({ route }: Props): ReactNode {
+  const navigation = useNavigation();
+  const today = useToday();
+  const day = route.params?.day ?? today;
+  const water = useWaterProgress(day);
+  const drinks = useWaterEntries(day);
+  const { remove } = useRecordActions("waterEntry");
+
+  return (
+    <Page header={<TabHeader title={t("water.title")} detail={nameDay(day, today)} />}>
+      {water && drinks && (
+        <>
+          <WaterGlobe water={water} />
+          <WaterButtons day={day} />
+          <CustomDrink day={day} />
+          <DrinkList
+            drinks={drinks}
+            onOpen={(drink) => navigation.navigate("DrinkEdit", { drink })}
+            onDelete={(drink) => reportFailure(remove(drink.id, t(`water.kinds.${drink.kind}`)))}
+          />
+          <RowGroup caption={t("water.settings")}>
+            <ContainersRow
+              onOpen={(containers) => navigation.navigate("Containers", { containers })}
+            />
+          </RowGroup>
+        </>
+      )}
+    </Page>
+  );
+}

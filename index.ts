@@ -1,0 +1,8 @@
+import { registerRootComponent } from "expo";
+import { createElement } from "react";
+import App from "@/app/App";
+import { createPhone } from "@/src/device/phone";
+
+const device = createPhone();
+
+registerRootComponent(() => createElement(App, { device }));

@@ -1,0 +1,28 @@
+import { PintGlassIcon } from "phosphor-react-native/src/icons/PintGlass";
+import type { ReactNode } from "react";
+import LinkRow from "@/src/components/ui/LinkRow";
+import { useFormats } from "@/src/hooks/useFormats";
+import { useContainers } from "@/src/hooks/useWater";
+import { t } from "@/src/i18n";
+import type { Containers } from "@/src/records/containers";
+import type { Draft } from "@/src/records/fields";
+
+type Props = { onOpen: (containers: Draft<Containers>) => void };
+
+export default function ContainersRow({ onOpen }: Props): ReactNode {
+  const { amount, volume } = useFormats();
+  const containers = useContainers();
+  if (!containers) return null;
+  const subtitle = t("water.containersSummary", {
+    glass: amount(containers.glassMl, volume),
+    bottle: amount(containers.bottleMl, volume),
+  });
+  return (
+    <LinkRow
+      icon={PintGlassIcon}
+      title={t("water.containers")}
+      subtitle={subtitle}
+      onPress={() => onOpen(containers)}
+    />
+  );
+}
