@@ -1,0 +1,58 @@
+import type { Device } from "@/src/ports/device";
+import type { SqlConnection, SqlitePort } from "@/src/ports/sqlite";
+import { openDatabase } from "@/src/storage/openDatabase";
+import { createSwitch, type StandIn } from "../devSwitch";
+import { writeSampleDiary } from "../sample/writeSampleDiary";
+
+export type SqliteStandIn = StandIn<
+  SqlitePort,
+  "sample" | "storageFull" | "storageSlow" | "storageBroken"
+>;
+
+const SAMPLE_DAYS = 90;
+const SLOW_WRITE_MS = 800;
+
+/** Real SQLite, which can be made to fail, to dawdle or to open with the sample diary in it. */
+export function createSqliteStandIn({
+  sqlite,
+  clock,
+}: Pick<Device, "sqlite" | "clock">): SqliteStandIn {
+  const switches = {
+    sample: createSwitch("Add the sample diary at launch"),
+    storageFull: createSwitch("Storage is full"),
+    storageSlow: createSwitch("Storage is slow"),
+    storageBroken: createSwitch("Storage can't be read"),
+  };
+
+  function withFaults(connection: SqlConnection): SqlConnection {
+    return {
+      execAsync: (source) => connection.execAsync(source),
+      closeAsync: () => connection.closeAsync(),
+      async getAllAsync(source, params) {
+        if (switches.storageBroken.isOn()) throw new Error("disk I/O error");
+        return connection.getAllAsync(source, params);
+      },
+      async runAsync(source, params) {
+        if (switches.storageSlow.isOn())
+          await new Promise((resolve) => setTimeout(resolve, SLOW_WRITE_MS));
+        if (switches.storageFull.isOn()) throw new Error("database or disk is full");
+        return connection.runAsync(source, params);
+      },
+    };
+  }
+
+  return {
+    switches,
+    async open() {
+      const connection = await sqlite.open();
+      if (switches.sample.isOn()) {
+        switches.sample.set(false);
+        await writeSampleDiary(
+          await openDatabase({ sqlite: { open: async () => connection }, clock }),
+          SAMPLE_DAYS,
+        );
+      }
+      return withFaults(connection);
+    },
+  };
+}
