@@ -25,6 +25,15 @@ const config: ExpoConfig = {
   },
   plugins: [
     [
+      "expo-camera",
+      {
+        cameraPermission: "Brimful uses the camera to read barcodes. No picture is saved or sent.",
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    "./plugins/withoutScannerTelemetry",
+    [
       "expo-splash-screen",
       { image: "./assets/splash.png", imageWidth: 160, backgroundColor: pageColor },
     ],

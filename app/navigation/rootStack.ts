@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import ActivityScreen from "@/app/modals/ActivityScreen";
 import AddFoodScreen from "@/app/modals/AddFoodScreen";
 import AddWeightScreen from "@/app/modals/AddWeightScreen";
 import BreakdownScreen from "@/app/modals/BreakdownScreen";
@@ -9,11 +10,16 @@ import FoodEditorScreen from "@/app/modals/FoodEditorScreen";
 import GoalsScreen from "@/app/modals/GoalsScreen";
 import PortionScreen from "@/app/modals/PortionScreen";
 import ProfileScreen from "@/app/modals/ProfileScreen";
+import RemindersScreen from "@/app/modals/RemindersScreen";
+import ScannerScreen from "@/app/modals/ScannerScreen";
+import WeightHistoryScreen from "@/app/modals/WeightHistoryScreen";
 import BodyStepScreen from "@/app/onboarding/BodyStepScreen";
 import HabitsStepScreen from "@/app/onboarding/HabitsStepScreen";
 import TargetsStepScreen from "@/app/onboarding/TargetsStepScreen";
 import WelcomeScreen from "@/app/onboarding/WelcomeScreen";
 import { useIsSetUp, useNeedsSetUp } from "@/src/hooks/useProfile";
+import { accountScreens } from "./accountScreens";
+import { dataScreens } from "./dataScreens";
 import { tabs } from "./tabs";
 
 /** Whether there is a profile decides between onboarding and the diary. */
@@ -34,6 +40,7 @@ export const rootStack = createNativeStackNavigator({
       screens: {
         Tabs: tabs,
         AddFood: AddFoodScreen,
+        Scanner: ScannerScreen,
         Portion: PortionScreen,
         FoodEditor: FoodEditorScreen,
         EntryEdit: EntryEditScreen,
@@ -41,10 +48,16 @@ export const rootStack = createNativeStackNavigator({
         DrinkEdit: DrinkEditScreen,
         Containers: ContainersScreen,
         AddWeight: AddWeightScreen,
+        WeightHistory: WeightHistoryScreen,
         Profile: ProfileScreen,
         Goals: GoalsScreen,
+        Reminders: RemindersScreen,
+        Activity: ActivityScreen,
+        ...accountScreens.diary,
+        ...dataScreens.diary,
       },
     },
+    Always: { screens: { ...accountScreens.always, ...dataScreens.always } },
   },
 });
 

@@ -5,6 +5,8 @@ import { WifiSlashIcon } from "phosphor-react-native/src/icons/WifiSlash";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { colors, space } from "@/constants/theme";
+import HaveAccountButton from "@/src/components/account/HaveAccountButton";
+import RestoreButton from "@/src/components/data/RestoreButton";
 import Page from "@/src/components/layout/Page";
 import AppText from "@/src/components/ui/AppText";
 import BrandMark from "@/src/components/ui/BrandMark";
@@ -47,6 +49,10 @@ export default function WelcomeScreen(): ReactNode {
         label={t("onboarding.skipAll")}
         onPress={() => reportFailure(setUpDiary())}
       />
+      <View style={styles.returning}>
+        <HaveAccountButton />
+        <RestoreButton />
+      </View>
     </Page>
   );
 }
@@ -59,6 +65,7 @@ const styles = StyleSheet.create({
     gap: space.xs,
     paddingVertical: space.lg,
   },
+  returning: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-evenly" },
   promises: { maxWidth: "100%", gap: space.md, marginTop: space.xl },
   promise: { flexDirection: "row", alignItems: "center", gap: space.md },
 });

@@ -2,10 +2,16 @@ import { useNavigation } from "@react-navigation/native";
 import { ScalesIcon } from "phosphor-react-native/src/icons/Scales";
 import { UserIcon } from "phosphor-react-native/src/icons/User";
 import type { ReactNode } from "react";
+import AccountSection from "@/src/components/account/AccountSection";
+import DeleteAllRow from "@/src/components/account/DeleteAllRow";
+import ActivityRow from "@/src/components/activity/ActivityRow";
+import AboutRow from "@/src/components/data/AboutRow";
+import DataSection from "@/src/components/data/DataSection";
 import GoalsRow from "@/src/components/goals/GoalsRow";
 import Page from "@/src/components/layout/Page";
 import TabHeader from "@/src/components/navigation/TabHeader";
 import UnitsSwitch from "@/src/components/profile/UnitsSwitch";
+import RemindersRow from "@/src/components/reminders/RemindersRow";
 import Captioned from "@/src/components/ui/Captioned";
 import LinkRow from "@/src/components/ui/LinkRow";
 import RowGroup from "@/src/components/ui/RowGroup";
@@ -46,6 +52,8 @@ export default function SettingsScreen(): ReactNode {
       </RowGroup>
       <RowGroup caption={t("settings.water")}>
         <ContainersRow onOpen={(containers) => navigation.navigate("Containers", { containers })} />
+        <RemindersRow />
+        <ActivityRow />
       </RowGroup>
       <Captioned caption={t("settings.units")}>
         <UnitsSwitch
@@ -53,6 +61,12 @@ export default function SettingsScreen(): ReactNode {
           onChange={(units) => reportFailure(changeProfile({ units }))}
         />
       </Captioned>
+      <AccountSection />
+      <DataSection />
+      <RowGroup>
+        <AboutRow />
+        <DeleteAllRow />
+      </RowGroup>
     </Page>
   );
 }

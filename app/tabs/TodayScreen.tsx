@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
+import SessionNotice from "@/src/components/account/SessionNotice";
 import CalorieCard from "@/src/components/diary/CalorieCard";
 import DayHeader from "@/src/components/diary/DayHeader";
 import MealCard from "@/src/components/diary/MealCard";
@@ -43,6 +44,7 @@ export default function TodayScreen(): ReactNode {
               })
             }
           />
+          <SessionNotice />
           {meals.map((meal) => (
             <MealCard
               key={meal}

@@ -1,13 +1,16 @@
 import { useNavigation, type StaticScreenProps } from "@react-navigation/native";
 import type { ReactNode } from "react";
+import ActivityRow from "@/src/components/activity/ActivityRow";
 import Page from "@/src/components/layout/Page";
 import TabHeader from "@/src/components/navigation/TabHeader";
+import RemindersRow from "@/src/components/reminders/RemindersRow";
 import RowGroup from "@/src/components/ui/RowGroup";
 import ContainersRow from "@/src/components/water/ContainersRow";
 import CustomDrink from "@/src/components/water/CustomDrink";
 import DrinkList from "@/src/components/water/DrinkList";
 import WaterButtons from "@/src/components/water/WaterButtons";
 import WaterGlobe from "@/src/components/water/WaterGlobe";
+import WaterGoalParts from "@/src/components/water/WaterGoalParts";
 import { nameDay } from "@/src/features/days/dayNames";
 import { reportFailure } from "@/src/hooks/reportFailure";
 import { useToday } from "@/src/hooks/useDays";
@@ -32,6 +35,7 @@ export default function WaterScreen({ route }: Props): ReactNode {
       {water && drinks && (
         <>
           <WaterGlobe water={water} />
+          <WaterGoalParts day={day} />
           <WaterButtons day={day} />
           <CustomDrink day={day} />
           <DrinkList
@@ -43,6 +47,8 @@ export default function WaterScreen({ route }: Props): ReactNode {
             <ContainersRow
               onOpen={(containers) => navigation.navigate("Containers", { containers })}
             />
+            <RemindersRow />
+            <ActivityRow />
           </RowGroup>
         </>
       )}

@@ -1,11 +1,36 @@
 import type { Device } from "@/src/ports/device";
+import { camera } from "./camera";
 import { clock } from "./clock";
+import { createConfiguredCloud } from "./cloud";
 import { dialogs } from "./dialogs";
+import { files } from "./files";
 import { haptics } from "./haptics";
+import { http } from "./http";
 import { ids } from "./ids";
+import { links } from "./links";
+import { network } from "./network";
+import { notifications } from "./notifications";
 import { readRegion } from "./region";
 import { sqlite } from "./sqlite";
+import { steps } from "./steps";
+import { timePicker } from "./timePicker";
 
 export function createPhone(): Device {
-  return { clock, dialogs, haptics, ids, region: readRegion(), sqlite };
+  return {
+    camera,
+    clock,
+    cloud: createConfiguredCloud(),
+    dialogs,
+    files,
+    haptics,
+    http,
+    ids,
+    links,
+    network,
+    notifications,
+    region: readRegion(),
+    sqlite,
+    steps,
+    timePicker,
+  };
 }

@@ -3,11 +3,12 @@ import {
   amountSchema,
   idSchema,
   instantSchema,
+  numberIn,
   recordFields,
   textUpTo,
   type Draft,
 } from "./fields";
-import { maxLength } from "./limits";
+import { limits, maxLength } from "./limits";
 import { per100Schema } from "./nutrients";
 
 export const baseUnits = ["g", "ml"] as const;
@@ -25,6 +26,8 @@ export const foodSnapshotSchema = z.object({
   baseUnit: z.enum(baseUnits),
   servingSize: amountSchema.optional(),
   portions: z.array(portionSchema).max(maxLength.portions),
+  /** A recipe that was not weighed. Its weights only serve the sums, and are never shown. */
+  servingsOnly: z.literal(true).optional(),
 });
 export type FoodSnapshot = z.infer<typeof foodSnapshotSchema>;
 
@@ -39,6 +42,13 @@ export const helpingSchema = z.object({
 });
 export type Helping = z.infer<typeof helpingSchema>;
 
+const recipeSchema = z.object({
+  ingredients: z.array(helpingSchema).min(1).max(maxLength.ingredients),
+  servings: numberIn(limits.recipeServings).optional(),
+  cookedGrams: numberIn(limits.cookedGrams).optional(),
+});
+export type Recipe = z.infer<typeof recipeSchema>;
+
 export const foodSchema = z.object({
   ...recordFields,
   source: z.enum(["database", "custom"]),
@@ -48,6 +58,10 @@ export const foodSchema = z.object({
     .regex(/^\d{8,14}$/)
     .optional(),
   ...foodSnapshotSchema.shape,
+  /** USDA's own name for an everyday food. */
+  description: textUpTo(maxLength.name).optional(),
+  /** What an own food is made of. Its nutrients are worked out from this when it is saved. */
+  recipe: recipeSchema.optional(),
   /** Set only while a database food is a search hit that nobody has used. */
   cachedAt: instantSchema.optional(),
 });

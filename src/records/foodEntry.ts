@@ -18,7 +18,12 @@ const entryFields = {
   ...nutrientsSchema.shape,
 };
 
-const portionEntrySchema = z.object({ ...entryFields, ...helpingSchema.shape });
+const portionEntrySchema = z.object({
+  ...entryFields,
+  ...helpingSchema.shape,
+  /** A drink whose millilitres are part of the day's water. */
+  countsAsWater: z.literal(true).optional(),
+});
 export type PortionEntry = z.infer<typeof portionEntrySchema>;
 
 /** Nutrients with no food or weight behind them: a quick add or an imported row. */

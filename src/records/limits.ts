@@ -16,6 +16,8 @@ export const limits = {
   entryKcal: { min: 0, max: 45_000 },
   entryGrams: { min: 0, max: 5000 },
   entrySodium: { min: 0, max: 2_000_000 },
+  recipeServings: { min: 1, max: 200 },
+  cookedGrams: { min: 1, max: 50_000 },
   kcalTarget: { min: 1200, max: 4000 },
   macroPercent: { min: 0, max: 100 },
   macroTargetG: { min: 0, max: 1000 },
@@ -25,4 +27,10 @@ export const limits = {
   reminderIntervalMin: { min: 60, max: 240 },
 } as const satisfies Record<string, Range>;
 
-export const maxLength = { name: 200, brand: 120, portionLabel: 80, portions: 20 } as const;
+export const maxLength = {
+  name: 200,
+  brand: 120,
+  portionLabel: 80,
+  portions: 20,
+  ingredients: 40,
+} as const;

@@ -13,7 +13,7 @@ export const common = {
     undo: "Undo",
   },
   loading: "Loading",
-  tabs: { today: "Today", water: "Water", settings: "Settings" },
+  tabs: { today: "Today", water: "Water", progress: "Progress", settings: "Settings" },
   days: {
     today: "Today",
     yesterday: "Yesterday",

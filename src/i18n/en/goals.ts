@@ -1,7 +1,7 @@
 export const goals = {
   onboarding: {
     tagline: "Food and water, logged in a tap.",
-    quick: "Calories, macros and water in one diary",
+    quick: "Calories, macros and water together",
     offline: "Works offline, with no account needed",
     kind: "No streaks and no scolding",
     start: "Get started",

@@ -1,7 +1,7 @@
 export const settings = {
   settings: {
     you: "You",
-    water: "Water",
+    water: "Water and movement",
     units: "Units",
     unitSystems: { metric: "Metric", imperial: "Imperial" },
   },

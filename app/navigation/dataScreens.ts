@@ -1,0 +1,2 @@
+/** `always` can be reached from onboarding too. */
+export const dataScreens = { diary: {}, always: {} };

@@ -1,0 +1,5 @@
+export type CameraStandIn = Record<never, never> & { switches: Record<string, never> };
+
+export function createCameraStandIn(): CameraStandIn {
+  return { switches: {} };
+}

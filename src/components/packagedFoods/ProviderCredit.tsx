@@ -1,0 +1,5 @@
+import type { ReactNode } from "react";
+
+export default function ProviderCredit(): ReactNode {
+  return null;
+}

@@ -1,0 +1,3 @@
+import type { CameraPort } from "@/src/ports/camera";
+
+export const camera: CameraPort = {};

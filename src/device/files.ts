@@ -1,0 +1,3 @@
+import type { FilesPort } from "@/src/ports/files";
+
+export const files: FilesPort = { clearCache: () => Promise.resolve() };

@@ -1,0 +1,3 @@
+import type { HttpPort } from "@/src/ports/http";
+
+export const http: HttpPort = {};

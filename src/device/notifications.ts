@@ -1,0 +1,3 @@
+import type { NotificationsPort } from "@/src/ports/notifications";
+
+export const notifications: NotificationsPort = {};

@@ -1,0 +1,3 @@
+import type { StepsPort } from "@/src/ports/steps";
+
+export const steps: StepsPort = {};

@@ -1,0 +1,3 @@
+import type { TimePickerPort } from "@/src/ports/timePicker";
+
+export const timePicker: TimePickerPort = {};

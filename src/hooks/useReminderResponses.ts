@@ -1,0 +1,1 @@
+export function useReminderResponses(openWater: () => void): void {}
