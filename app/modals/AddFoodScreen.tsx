@@ -1,103 +1,110 @@
 import { useNavigation, type StaticScreenProps } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
-import { BowlFoodIcon } from "phosphor-react-native/src/icons/BowlFood";
+import { CookingPotIcon } from "phosphor-react-native/src/icons/CookingPot";
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
 import { useState, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { returnTo } from "@/app/navigation/returnTo";
 import { space } from "@/constants/theme";
-import FoodRow from "@/src/components/addFood/FoodRow";
-import MealSwitch from "@/src/components/addFood/MealSwitch";
-import SearchBox from "@/src/components/addFood/SearchBox";
+import AddFoodHeader from "@/src/components/addFood/AddFoodHeader";
+import FoodList from "@/src/components/addFood/FoodList";
+import NoFoods from "@/src/components/addFood/NoFoods";
+import EverydayResults from "@/src/components/everydayFoods/EverydayResults";
+import Columns from "@/src/components/layout/Columns";
 import Page from "@/src/components/layout/Page";
-import TopBar from "@/src/components/navigation/TopBar";
+import OnlineResults from "@/src/components/packagedFoods/OnlineResults";
+import TypedMealReview from "@/src/components/typedMeal/TypedMealReview";
 import Button from "@/src/components/ui/Button";
-import EmptyState from "@/src/components/ui/EmptyState";
-import Segments from "@/src/components/ui/Segments";
-import { MIN_QUERY_LENGTH } from "@/src/features/foods/foodSearch";
+import type { FoodDestination, FoodOffer } from "@/src/features/foods/foodOffer";
 import { reportFailure } from "@/src/hooks/reportFailure";
-import { useLogFoods } from "@/src/hooks/useDiary";
-import { usePersonalFoods } from "@/src/hooks/useFoods";
+import { useFoodFinder } from "@/src/hooks/useFoodFinder";
+import { useLastAction } from "@/src/hooks/useLastAction";
+import { useLogging } from "@/src/hooks/useLogging";
 import { t } from "@/src/i18n";
-import type { MealSlot } from "@/src/records/foodEntry";
 
-type Props = StaticScreenProps<{ slot: MealSlot }>;
-
-const tabs = ["recent", "myFoods", "results"] as const;
+type Props = StaticScreenProps<{ slot: FoodDestination }>;
 
 export default function AddFoodScreen({ route }: Props): ReactNode {
   const navigation = useNavigation();
   const [slot, setSlot] = useState(route.params.slot);
-  const [query, setQuery] = useState("");
-  const [tab, setTab] = useState<(typeof tabs)[number]>("recent");
-  const foods = usePersonalFoods(slot);
-  const logFoods = useLogFoods();
+  const finder = useFoodFinder(slot);
+  const { tab, query, offers, typedMeal } = finder;
+  const { addFoods } = useLogging();
+  const { finish } = useLastAction();
+  const name = finder.text.trim();
 
-  const name = query.trim();
-  const searching = name.length >= MIN_QUERY_LENGTH;
-  const offers = {
-    recent: foods?.recent,
-    myFoods: foods?.own,
-    results: searching ? foods?.search(name) : [],
-  }[tab];
-  const emptiness = (
-    { recent: "noRecent", myFoods: "noOwn", results: searching ? "noResults" : "typeMore" } as const
-  )[tab];
+  const onOpen = (offer: FoodOffer): void => navigation.navigate("Portion", { offer, slot });
 
-  function search(text: string): void {
-    setQuery(text);
-    setTab(text.trim().length >= MIN_QUERY_LENGTH ? "results" : "recent");
+  /** After a search, the field is emptied for the next one. */
+  const onLog = (offer: FoodOffer): void =>
+    reportFailure(addFoods([offer], slot).then(() => query && finder.type("")));
+
+  async function logMeal(parts: FoodOffer[]): Promise<void> {
+    await addFoods(parts, slot);
+    navigation.dispatch(returnTo(slot));
   }
 
+  const header = (
+    <AddFoodHeader
+      finder={finder}
+      slot={slot}
+      onChangeSlot={setSlot}
+      onScan={() => navigation.navigate("Scanner", { slot })}
+      onQuickAdd={() => navigation.navigate("QuickAdd", { slot })}
+    />
+  );
+  if (typedMeal) {
+    return (
+      <Page header={header}>
+        <TypedMealReview meal={typedMeal} onLog={(parts) => finish(() => logMeal(parts))} />
+      </Page>
+    );
+  }
+
+  const createFood = (
+    <Button
+      kind="secondary"
+      icon={PlusIcon}
+      label={t("addFood.createFood")}
+      onPress={() => navigation.navigate("FoodEditor", { start: { name }, slot })}
+    />
+  );
+  const createRecipe = !slot.asIngredient && (
+    <Button
+      kind="secondary"
+      icon={CookingPotIcon}
+      label={t("addFood.createRecipe")}
+      onPress={() =>
+        navigation.navigate("RecipeEditor", { name, recipe: { ingredients: [] }, slot })
+      }
+    />
+  );
+  const results = { query, slot, listed: offers ?? [], onOpen, onLog };
+
   return (
-    <Page scrolls={false} header={<TopBar title={<MealSwitch slot={slot} onChange={setSlot} />} />}>
-      <View style={styles.controls}>
-        <SearchBox query={query} onChange={search} />
-        <Segments
-          tabs
-          label={t("addFood.lists")}
-          options={tabs}
-          nameOf={(each) => t(`addFood.${each}`)}
-          value={tab}
-          onChange={setTab}
-        />
-      </View>
+    <Page scrolls={false} header={header}>
       {offers && (
-        <FlashList
-          data={offers}
-          keyExtractor={({ food }) => food.id}
-          renderItem={({ item }) => (
-            <FoodRow
-              offer={item}
-              onOpen={(offer) => navigation.navigate("Portion", { offer, slot })}
-              onLog={(offer) => reportFailure(logFoods([offer], slot))}
-            />
+        <FoodList
+          key={tab}
+          offers={offers}
+          onOpen={onOpen}
+          onLog={onLog}
+          above={
+            tab === "myFoods" && (
+              <Columns minWidth={170} gap={space.sm}>
+                {createFood}
+                {createRecipe}
+              </Columns>
+            )
+          }
+          whenEmpty={query ? undefined : <NoFoods tab={tab} />}
+        >
+          {query !== "" && (
+            <EverydayResults {...results}>
+              <OnlineResults {...results} search={finder.online} />
+            </EverydayResults>
           )}
-          ListEmptyComponent={
-            <EmptyState
-              icon={BowlFoodIcon}
-              title={t(`addFood.${emptiness}Title`)}
-              message={t(`addFood.${emptiness}Message`)}
-            />
-          }
-          ListFooterComponent={
-            <Button
-              kind="secondary"
-              icon={PlusIcon}
-              label={t("addFood.createFood")}
-              onPress={() => navigation.navigate("FoodEditor", { start: { name }, slot })}
-            />
-          }
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
-          contentContainerStyle={styles.list}
-        />
+          {tab !== "myFoods" && createFood}
+        </FoodList>
       )}
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  controls: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.md },
-  list: { paddingHorizontal: space.lg, paddingBottom: 72 },
-});

@@ -4,12 +4,16 @@ import AddFoodScreen from "@/app/modals/AddFoodScreen";
 import AddWeightScreen from "@/app/modals/AddWeightScreen";
 import BreakdownScreen from "@/app/modals/BreakdownScreen";
 import ContainersScreen from "@/app/modals/ContainersScreen";
+import CopyScreen from "@/app/modals/CopyScreen";
 import DrinkEditScreen from "@/app/modals/DrinkEditScreen";
 import EntryEditScreen from "@/app/modals/EntryEditScreen";
 import FoodEditorScreen from "@/app/modals/FoodEditorScreen";
 import GoalsScreen from "@/app/modals/GoalsScreen";
+import IngredientEditScreen from "@/app/modals/IngredientEditScreen";
 import PortionScreen from "@/app/modals/PortionScreen";
 import ProfileScreen from "@/app/modals/ProfileScreen";
+import QuickAddScreen from "@/app/modals/QuickAddScreen";
+import RecipeEditorScreen from "@/app/modals/RecipeEditorScreen";
 import RemindersScreen from "@/app/modals/RemindersScreen";
 import ScannerScreen from "@/app/modals/ScannerScreen";
 import WeightHistoryScreen from "@/app/modals/WeightHistoryScreen";
@@ -44,6 +48,10 @@ export const rootStack = createNativeStackNavigator({
         Portion: PortionScreen,
         FoodEditor: FoodEditorScreen,
         EntryEdit: EntryEditScreen,
+        QuickAdd: QuickAddScreen,
+        Copy: CopyScreen,
+        RecipeEditor: RecipeEditorScreen,
+        IngredientEdit: IngredientEditScreen,
         Breakdown: BreakdownScreen,
         DrinkEdit: DrinkEditScreen,
         Containers: ContainersScreen,

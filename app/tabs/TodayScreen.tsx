@@ -3,17 +3,17 @@ import type { ReactNode } from "react";
 import SessionNotice from "@/src/components/account/SessionNotice";
 import CalorieCard from "@/src/components/diary/CalorieCard";
 import DayHeader from "@/src/components/diary/DayHeader";
-import MealCard from "@/src/components/diary/MealCard";
+import LogBar from "@/src/components/diary/LogBar";
+import MealSection from "@/src/components/diary/MealSection";
 import WeekStrip from "@/src/components/diary/WeekStrip";
 import Page from "@/src/components/layout/Page";
 import WaterCard from "@/src/components/water/WaterCard";
-import { entryName } from "@/src/features/diary/entries";
+import { mealAt } from "@/src/features/diary/mealAt";
 import { totalNutrients } from "@/src/features/diary/nutrients";
-import { reportFailure } from "@/src/hooks/reportFailure";
 import { useSelectedDay, useToday } from "@/src/hooks/useDays";
-import { useFoodEntries, useWeekProgress } from "@/src/hooks/useDiary";
+import { useFoodEntries, useLastMeals, useWeekProgress } from "@/src/hooks/useDiary";
 import { useDayPlan } from "@/src/hooks/useGoals";
-import { useRecordActions } from "@/src/hooks/useRecordActions";
+import { useRuntime } from "@/src/hooks/useRuntime";
 import { meals } from "@/src/records/foodEntry";
 
 export default function TodayScreen(): ReactNode {
@@ -23,11 +23,24 @@ export default function TodayScreen(): ReactNode {
   const week = useWeekProgress(day);
   const plan = useDayPlan(day);
   const entries = useFoodEntries(day);
-  const { remove } = useRecordActions("foodEntry");
+  const lastMeals = useLastMeals(day);
+  const { clock } = useRuntime().device;
+
+  const logWith = (screen: "AddFood" | "Scanner" | "QuickAdd") => () =>
+    navigation.navigate(screen, { slot: { date: day, meal: mealAt(clock.now()) } });
 
   return (
-    <Page header={<DayHeader day={day} today={today} onSelect={selectDay} />}>
-      {week && plan && entries && (
+    <Page
+      header={<DayHeader day={day} today={today} onSelect={selectDay} />}
+      footer={
+        <LogBar
+          onSearch={logWith("AddFood")}
+          onScan={logWith("Scanner")}
+          onQuickAdd={logWith("QuickAdd")}
+        />
+      }
+    >
+      {week && plan && entries && lastMeals && (
         <>
           <WeekStrip week={week} selected={day} today={today} onSelect={selectDay} />
           <CalorieCard
@@ -46,13 +59,12 @@ export default function TodayScreen(): ReactNode {
           />
           <SessionNotice />
           {meals.map((meal) => (
-            <MealCard
+            <MealSection
               key={meal}
+              date={day}
               meal={meal}
-              entries={entries.filter((entry) => entry.meal === meal)}
-              onAdd={() => navigation.navigate("AddFood", { slot: { date: day, meal } })}
-              onOpen={(entry) => navigation.navigate("EntryEdit", { entry })}
-              onDelete={(entry) => reportFailure(remove(entry.id, entryName(entry)))}
+              dayEntries={entries}
+              lastMeals={lastMeals}
             />
           ))}
         </>

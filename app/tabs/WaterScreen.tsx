@@ -12,10 +12,11 @@ import WaterButtons from "@/src/components/water/WaterButtons";
 import WaterGlobe from "@/src/components/water/WaterGlobe";
 import WaterGoalParts from "@/src/components/water/WaterGoalParts";
 import { nameDay } from "@/src/features/days/dayNames";
+import type { Drink } from "@/src/features/water/drinks";
 import { reportFailure } from "@/src/hooks/reportFailure";
 import { useToday } from "@/src/hooks/useDays";
 import { useRecordActions } from "@/src/hooks/useRecordActions";
-import { useWaterEntries, useWaterProgress } from "@/src/hooks/useWater";
+import { useDrinks, useWaterProgress } from "@/src/hooks/useWater";
 import { t } from "@/src/i18n";
 import type { Day } from "@/src/records/fields";
 
@@ -27,8 +28,16 @@ export default function WaterScreen({ route }: Props): ReactNode {
   const today = useToday();
   const day = route.params?.day ?? today;
   const water = useWaterProgress(day);
-  const drinks = useWaterEntries(day);
-  const { remove } = useRecordActions("waterEntry");
+  const drinks = useDrinks(day);
+  const actions = {
+    waterEntry: useRecordActions("waterEntry"),
+    foodEntry: useRecordActions("foodEntry"),
+  };
+
+  function open({ kind, record }: Drink): void {
+    if (kind === "waterEntry") navigation.navigate("DrinkEdit", { drink: record });
+    else navigation.navigate("EntryEdit", { entry: record });
+  }
 
   return (
     <Page header={<TabHeader title={t("water.title")} detail={nameDay(day, today)} />}>
@@ -40,8 +49,10 @@ export default function WaterScreen({ route }: Props): ReactNode {
           <CustomDrink day={day} />
           <DrinkList
             drinks={drinks}
-            onOpen={(drink) => navigation.navigate("DrinkEdit", { drink })}
-            onDelete={(drink) => reportFailure(remove(drink.id, t(`water.kinds.${drink.kind}`)))}
+            onOpen={open}
+            onDelete={({ kind, record, name }) =>
+              reportFailure(actions[kind].remove(record.id, name))
+            }
           />
           <RowGroup caption={t("water.settings")}>
             <ContainersRow

@@ -1,7 +1,8 @@
+import { useId } from "react";
 import { offerOf, type FoodOffer } from "@/src/features/foods/foodOffer";
 import { createFoodSearch } from "@/src/features/foods/foodSearch";
 import type { MealSlot } from "@/src/records/foodEntry";
-import { readRecentFoods } from "@/src/services/recentFoods";
+import { readHabits, readRecentFoods } from "@/src/services/recentFoods";
 import { readOwnFoods } from "@/src/storage/foods";
 import { useStored } from "./useStored";
 
@@ -13,8 +14,10 @@ export type PersonalFoods = {
 
 /** The foods that this person has made or logged. */
 export function usePersonalFoods(slot: MealSlot): PersonalFoods | undefined {
-  const recent = useStored(["recentFoods", slot], ["foodEntry", "food"], (sql) =>
-    readRecentFoods(sql, slot),
+  // Ranked once a visit, so that rows do not move under the finger as foods are logged.
+  const habits = useStored(["habits", slot, useId()], [], (sql) => readHabits(sql, slot));
+  const recent = useStored(["recentFoods", habits], ["food", "foodChoice"], async (sql) =>
+    habits ? readRecentFoods(sql, habits) : null,
   );
   const ownFoods = useStored(["ownFoods"], ["food"], readOwnFoods);
   if (!recent || !ownFoods) return undefined;

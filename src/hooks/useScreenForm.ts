@@ -1,9 +1,8 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
-import { useRef } from "react";
 import { useFormState, type FieldValues, type UseFormReturn } from "react-hook-form";
 import type { FormModel } from "@/src/features/forms/fields";
 import { t } from "@/src/i18n";
-import { reportFailure } from "./reportFailure";
+import { useLastAction } from "./useLastAction";
 import { useModelForm } from "./useModelForm";
 import { useRuntime } from "./useRuntime";
 
@@ -28,10 +27,10 @@ export function useScreenForm<Typed extends FieldValues, Result>(
   const { isDirty } = useFormState({ control: form.control });
   const { dialogs } = useRuntime().device;
   const navigation = useNavigation();
-  const finishing = useRef(false);
+  const { finish, isFinishing } = useLastAction();
 
   usePreventRemove(isDirty, ({ data }) => {
-    if (finishing.current) return navigation.dispatch(data.action);
+    if (isFinishing()) return navigation.dispatch(data.action);
     void dialogs
       .confirm({
         title: t("form.discardTitle"),
@@ -41,16 +40,6 @@ export function useScreenForm<Typed extends FieldValues, Result>(
       })
       .then((discard) => discard && navigation.dispatch(data.action));
   });
-
-  function finish(action: () => Promise<void>): void {
-    if (finishing.current) return;
-    finishing.current = true;
-    const outcome = action();
-    reportFailure(outcome);
-    outcome.catch(() => {
-      finishing.current = false;
-    });
-  }
 
   function submit(): void {
     void form.handleSubmit((result) => finish(() => save(result)))();

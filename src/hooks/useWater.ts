@@ -1,10 +1,13 @@
 import { oneDay } from "@/src/features/days/calendar";
+import { listDrinks, type Drink } from "@/src/features/water/drinks";
 import type { WaterProgress } from "@/src/features/water/waterProgress";
 import { t } from "@/src/i18n";
 import { defaultContainers, type Containers } from "@/src/records/containers";
 import type { Day, Draft } from "@/src/records/fields";
 import type { WaterEntry } from "@/src/records/waterEntry";
-import { readWaterByDay, readWaterEntries, waterTopics } from "@/src/storage/waterEntries";
+import { readDated } from "@/src/storage/datedRecords";
+import { readFoodEntries } from "@/src/storage/foodEntries";
+import { readWaterByDay, waterTopics } from "@/src/storage/waterEntries";
 import { useFormats } from "./useFormats";
 import { useDayPlan } from "./useGoals";
 import { useRecord } from "./useRecord";
@@ -17,8 +20,10 @@ export function useContainers(): Draft<Containers> | undefined {
   return containers === null ? defaultContainers : containers;
 }
 
-export function useWaterEntries(day: Day): WaterEntry[] | undefined {
-  return useStored(["waterEntries", day], ["waterEntry"], (sql) => readWaterEntries(sql, day));
+export function useDrinks(day: Day): Drink[] | undefined {
+  return useStored(["drinks", day], waterTopics, async (sql) =>
+    listDrinks(await readDated(sql, "waterEntry", oneDay(day)), await readFoodEntries(sql, day)),
+  );
 }
 
 export function useWaterProgress(day: Day): WaterProgress | undefined {

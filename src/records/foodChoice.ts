@@ -8,3 +8,5 @@ export const foodChoiceSchema = z.object({
   countsAsWater: z.boolean(),
 });
 export type FoodChoice = z.infer<typeof foodChoiceSchema>;
+
+export type ChoiceName = keyof Pick<FoodChoice, "starred" | "countsAsWater">;

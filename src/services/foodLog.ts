@@ -1,11 +1,14 @@
+import type { CopyTarget } from "@/src/features/diary/copyForm";
 import { measureOut } from "@/src/features/diary/entries";
 import type { FoodOffer } from "@/src/features/foods/foodOffer";
 import type { IdsPort } from "@/src/ports/ids";
 import type { Draft } from "@/src/records/fields";
-import type { FoodDraft } from "@/src/records/food";
 import type { FoodEntry, MealSlot, PortionEntry, TotalsEntry } from "@/src/records/foodEntry";
 import type { Transaction } from "@/src/storage/database";
+import { readChosenIds } from "@/src/storage/foodChoices";
+import { readFoodEntries } from "@/src/storage/foodEntries";
 import { saveRecords } from "@/src/storage/records";
+import { chooseForFood, keepFoods } from "./foodChoices";
 
 type Unplaced<Entry> = Omit<Draft<Entry>, "id" | "createdAt">;
 export type NewEntry = Unplaced<PortionEntry> | Unplaced<TotalsEntry>;
@@ -25,14 +28,6 @@ export async function addEntries(
   return drafts;
 }
 
-/** Makes database foods part of the diary: they now sync, and are never pruned. */
-export function keepFoods(tx: Transaction, foods: FoodDraft[]): Promise<void> {
-  const kept = foods
-    .filter((food) => food.source === "database")
-    .map((food) => ({ ...food, cachedAt: undefined }));
-  return saveRecords(tx, "food", kept);
-}
-
 export async function logFoods(
   tx: Transaction,
   ids: IdsPort,
@@ -43,10 +38,40 @@ export async function logFoods(
     tx,
     offers.map(({ food }) => food),
   );
+  for (const { food, countsAsWater } of offers) {
+    if (countsAsWater !== undefined) await chooseForFood(tx, food, "countsAsWater", countsAsWater);
+  }
+  const drinkIds = await readChosenIds(tx, "countsAsWater");
   const entries = offers.map(({ food, quantity }) => ({
     date,
     meal,
     ...measureOut(food.id, food, quantity),
+    countsAsWater: (food.baseUnit === "ml" && drinkIds.includes(food.id)) || undefined,
   }));
   return addEntries(tx, ids, entries);
+}
+
+/** The copies hold what was logged, even if the foods have changed since. */
+export function copyEntries(
+  tx: Transaction,
+  ids: IdsPort,
+  entries: FoodEntry[],
+  { date, meal }: CopyTarget,
+): Promise<Draft<FoodEntry>[]> {
+  return addEntries(
+    tx,
+    ids,
+    entries.map((entry) => ({ ...entry, date, meal: meal ?? entry.meal })),
+  );
+}
+
+/** Adds nothing once the meal has entries, so a double tap repeats it once. */
+export async function fillEmptyMeal(
+  tx: Transaction,
+  ids: IdsPort,
+  entries: FoodEntry[],
+  slot: MealSlot,
+): Promise<Draft<FoodEntry>[]> {
+  const logged = await readFoodEntries(tx, slot.date);
+  return logged.some(({ meal }) => meal === slot.meal) ? [] : copyEntries(tx, ids, entries, slot);
 }

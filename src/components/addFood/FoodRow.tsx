@@ -1,4 +1,5 @@
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
+import { StarIcon } from "phosphor-react-native/src/icons/Star";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { colors, corners, sizes, space } from "@/constants/theme";
@@ -8,6 +9,7 @@ import { nutrientsOf } from "@/src/features/diary/entries";
 import { formatQuantity } from "@/src/features/diary/quantities";
 import type { FoodOffer } from "@/src/features/foods/foodOffer";
 import { measures } from "@/src/features/numbers/measures";
+import { useFoodChoice } from "@/src/hooks/useFoodChoices";
 import { useFormats } from "@/src/hooks/useFormats";
 import { t } from "@/src/i18n";
 
@@ -20,13 +22,21 @@ type Props = {
 export default function FoodRow({ offer, onOpen, onLog }: Props): ReactNode {
   const formats = useFormats();
   const { food, quantity } = offer;
+  const starred = useFoodChoice(food.id, "starred");
   const kcal = formats.amount(nutrientsOf(food, quantity).kcal, measures.kcal);
   return (
     <View style={styles.row}>
       <Tappable onPress={() => onOpen(offer)} style={styles.texts}>
-        <AppText variant="strong" numberOfLines={2}>
-          {food.name}
-        </AppText>
+        <View style={styles.name}>
+          {starred && (
+            <View role="img" aria-label={t("addFood.starred")}>
+              <StarIcon size={sizes.iconSmall} weight="fill" color={colors.accent} />
+            </View>
+          )}
+          <AppText variant="strong" numberOfLines={2}>
+            {food.name}
+          </AppText>
+        </View>
         {food.brand && (
           <AppText variant="small" color="muted" numberOfLines={1}>
             {food.brand}
@@ -59,5 +69,6 @@ const styles = StyleSheet.create({
     borderRadius: corners.control,
   },
   texts: { flex: 1, paddingHorizontal: space.lg, paddingVertical: 10 },
+  name: { flexDirection: "row", alignItems: "center", gap: 6 },
   plus: { width: 56, alignItems: "center", borderLeftWidth: 1, borderLeftColor: colors.border },
 });

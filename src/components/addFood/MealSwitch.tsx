@@ -4,21 +4,30 @@ import { StyleSheet, View } from "react-native";
 import { colors, sizes, space } from "@/constants/theme";
 import Sheet from "@/src/components/layout/Sheet";
 import AppText from "@/src/components/ui/AppText";
-import Note from "@/src/components/ui/Note";
 import OptionList from "@/src/components/ui/OptionList";
 import Tappable from "@/src/components/ui/Tappable";
 import { nameDay } from "@/src/features/days/dayNames";
+import { totalNutrients } from "@/src/features/diary/nutrients";
+import { measures } from "@/src/features/numbers/measures";
 import { useToday } from "@/src/hooks/useDays";
+import { useFoodEntries } from "@/src/hooks/useDiary";
+import { useFormats } from "@/src/hooks/useFormats";
 import { t } from "@/src/i18n";
 import { meals, type Meal, type MealSlot } from "@/src/records/foodEntry";
 
 type Props = { slot: MealSlot; onChange: (slot: MealSlot) => void };
 
-/** A title that names the meal being added to, and changes it. */
+/** A title that names the meal being added to with its running total, and changes the meal. */
 export default function MealSwitch({ slot, onChange }: Props): ReactNode {
   const [choosing, setChoosing] = useState(false);
   const today = useToday();
   const name = t(`meals.${slot.meal}`);
+  const logged = useFoodEntries(slot.date)?.filter(({ meal }) => meal === slot.meal) ?? [];
+  const kcal = useFormats().amount(totalNutrients(logged).kcal, measures.kcal);
+  const details = [
+    ...(slot.date === today ? [] : [nameDay(slot.date, today)]),
+    ...(logged.length === 0 ? [] : [t("addFood.soFar", { kcal })]),
+  ];
 
   function choose(meal: Meal): void {
     setChoosing(false);
@@ -37,7 +46,11 @@ export default function MealSwitch({ slot, onChange }: Props): ReactNode {
           </AppText>
           <CaretDownIcon size={sizes.iconSmall} weight="bold" color={colors.accent} />
         </View>
-        {slot.date !== today && <Note>{nameDay(slot.date, today)}</Note>}
+        {details.length > 0 && (
+          <AppText variant="tiny" color="muted" maxFontSizeMultiplier={1.3}>
+            {details.join(" · ")}
+          </AppText>
+        )}
       </Tappable>
       {choosing && (
         <Sheet title={t("addFood.chooseMeal")} onClose={() => setChoosing(false)}>

@@ -14,7 +14,7 @@ export default function SearchBox({ query, onChange, onSubmit }: Props): ReactNo
     <TextBox
       role="searchbox"
       aria-label={t("addFood.search")}
-      placeholder={t("addFood.search")}
+      placeholder={t("addFood.searchHint")}
       value={query}
       onChangeText={onChange}
       onSubmitEditing={onSubmit}

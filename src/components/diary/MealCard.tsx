@@ -13,16 +13,30 @@ import { t } from "@/src/i18n";
 import type { FoodEntry, Meal } from "@/src/records/foodEntry";
 import EntryRow from "./EntryRow";
 import MacroDoughnut from "./MacroDoughnut";
+import MealMenu, { type MealMenuActions } from "./MealMenu";
+import RepeatRow from "./RepeatRow";
 
-type Props = {
+type Props = MealMenuActions & {
   meal: Meal;
   entries: FoodEntry[];
+  /** What this meal held when it was last logged. */
+  lastTime: FoodEntry[];
   onAdd: () => void;
+  onRepeat: () => void;
   onOpen: (entry: FoodEntry) => void;
   onDelete: (entry: FoodEntry) => void;
 };
 
-export default function MealCard({ meal, entries, onAdd, onOpen, onDelete }: Props): ReactNode {
+export default function MealCard({
+  meal,
+  entries,
+  lastTime,
+  onAdd,
+  onRepeat,
+  onOpen,
+  onDelete,
+  ...menu
+}: Props): ReactNode {
   const formats = useFormats();
   const name = t(`meals.${meal}`);
   const total = totalNutrients(entries);
@@ -42,8 +56,14 @@ export default function MealCard({ meal, entries, onAdd, onOpen, onDelete }: Pro
             <Note>{summary}</Note>
           )}
         </View>
-        <IconButton icon={PlusIcon} label={t("diary.addTo", { meal: name })} onPress={onAdd} />
+        <View style={styles.buttons}>
+          {entries.length > 0 && <MealMenu mealName={name} {...menu} />}
+          <IconButton icon={PlusIcon} label={t("diary.addTo", { meal: name })} onPress={onAdd} />
+        </View>
       </View>
+      {entries.length === 0 && lastTime[0] && (
+        <RepeatRow day={lastTime[0].date} entries={lastTime} onPress={onRepeat} />
+      )}
       {entries.map((entry) => (
         <EntryRow key={entry.id} entry={entry} onOpen={onOpen} onDelete={onDelete} />
       ))}
@@ -59,5 +79,6 @@ const styles = StyleSheet.create({
     padding: space.md,
     paddingLeft: space.lg,
   },
+  buttons: { flexDirection: "row" },
   titles: { flex: 1 },
 });

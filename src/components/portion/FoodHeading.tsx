@@ -18,15 +18,17 @@ export default function FoodHeading({ food }: Props): ReactNode {
         {food.name}
       </AppText>
       {food.brand && <AppText color="muted">{food.brand}</AppText>}
-      <Note>
-        {t("portion.per100", {
-          unit: food.baseUnit,
-          kcal: amount(kcal, measures.kcal),
-          protein: amount(proteinG, measures.g),
-          carbs: amount(carbG, measures.g),
-          fat: amount(fatG, measures.g),
-        })}
-      </Note>
+      {!food.servingsOnly && (
+        <Note>
+          {t("portion.per100", {
+            unit: food.baseUnit,
+            kcal: amount(kcal, measures.kcal),
+            protein: amount(proteinG, measures.g),
+            carbs: amount(carbG, measures.g),
+            fat: amount(fatG, measures.g),
+          })}
+        </Note>
+      )}
     </View>
   );
 }

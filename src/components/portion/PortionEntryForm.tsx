@@ -7,23 +7,31 @@ import { useFormats } from "@/src/hooks/useFormats";
 import { useScreenForm } from "@/src/hooks/useScreenForm";
 import { t } from "@/src/i18n";
 import type { PortionEntry } from "@/src/records/foodEntry";
+import CountAsWaterField from "./CountAsWaterField";
 import MealField from "./MealField";
 import PortionFields from "./PortionFields";
 
 type Props = {
   entry: PortionEntry;
+  actions: ReactNode;
   onSave: (entry: PortionEntry) => Promise<void>;
   onDelete: () => Promise<void>;
 };
 
-export default function PortionEntryForm({ entry, onSave, onDelete }: Props): ReactNode {
+export default function PortionEntryForm({ entry, actions, onSave, onDelete }: Props): ReactNode {
   const food = entry.foodSnapshot;
   const { form, submit, finish } = useScreenForm(portionForm(food, entry, useFormats()), (choice) =>
-    onSave({ ...entry, ...choice, ...measureOut(entry.foodId, food, choice) }),
+    onSave({
+      ...entry,
+      ...choice,
+      ...measureOut(entry.foodId, food, choice),
+      countsAsWater: choice.countsAsWater || undefined,
+    }),
   );
   return (
     <EditPage
       title={t("entry.title")}
+      actions={actions}
       onSave={submit}
       deleteLabel={t("entry.delete")}
       onDelete={() => finish(onDelete)}
@@ -31,6 +39,7 @@ export default function PortionEntryForm({ entry, onSave, onDelete }: Props): Re
       <PortionFields food={food} form={form} onSubmit={submit}>
         <MealField control={form.control} name="meal" />
         <DateField control={form.control} name="date" />
+        {food.baseUnit === "ml" && <CountAsWaterField control={form.control} />}
       </PortionFields>
     </EditPage>
   );

@@ -1,5 +1,4 @@
 import type { ReactNode } from "react";
-import DateField from "@/src/components/form/DateField";
 import EditPage from "@/src/components/layout/EditPage";
 import { totalsForm } from "@/src/features/diary/totalsForm";
 import { useFormats } from "@/src/hooks/useFormats";
@@ -10,23 +9,24 @@ import TotalsFields from "./TotalsFields";
 
 type Props = {
   entry: TotalsEntry;
+  actions: ReactNode;
   onSave: (entry: TotalsEntry) => Promise<void>;
   onDelete: () => Promise<void>;
 };
 
-export default function TotalsEntryForm({ entry, onSave, onDelete }: Props): ReactNode {
+export default function TotalsEntryForm({ entry, actions, onSave, onDelete }: Props): ReactNode {
   const { form, submit, finish } = useScreenForm(totalsForm(entry, useFormats()), (totals) =>
     onSave({ ...entry, ...totals }),
   );
   return (
     <EditPage
       title={t("entry.title")}
+      actions={actions}
       onSave={submit}
       deleteLabel={t("entry.delete")}
       onDelete={() => finish(onDelete)}
     >
       <TotalsFields control={form.control} onSubmit={submit} />
-      <DateField control={form.control} name="date" />
     </EditPage>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import type { Control } from "react-hook-form";
 import { space } from "@/constants/theme";
+import DateField from "@/src/components/form/DateField";
 import FigureField from "@/src/components/form/FigureField";
 import TextField from "@/src/components/form/TextField";
 import Columns from "@/src/components/layout/Columns";
@@ -42,6 +43,7 @@ export default function TotalsFields({ control, onSubmit }: Props): ReactNode {
           />
         ))}
       </Columns>
+      <DateField control={control} name="date" />
     </>
   );
 }

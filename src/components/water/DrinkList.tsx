@@ -3,15 +3,11 @@ import type { ReactNode } from "react";
 import DeletableRow from "@/src/components/ui/DeletableRow";
 import EmptyState from "@/src/components/ui/EmptyState";
 import RowGroup from "@/src/components/ui/RowGroup";
+import type { Drink } from "@/src/features/water/drinks";
 import { useFormats } from "@/src/hooks/useFormats";
 import { t } from "@/src/i18n";
-import type { WaterEntry } from "@/src/records/waterEntry";
 
-type Props = {
-  drinks: WaterEntry[];
-  onOpen: (drink: WaterEntry) => void;
-  onDelete: (drink: WaterEntry) => void;
-};
+type Props = { drinks: Drink[]; onOpen: (drink: Drink) => void; onDelete: (drink: Drink) => void };
 
 export default function DrinkList({ drinks, onOpen, onDelete }: Props): ReactNode {
   const formats = useFormats();
@@ -22,8 +18,8 @@ export default function DrinkList({ drinks, onOpen, onDelete }: Props): ReactNod
       )}
       {drinks.map((drink) => (
         <DeletableRow
-          key={drink.id}
-          title={t(`water.kinds.${drink.kind}`)}
+          key={drink.record.id}
+          title={drink.name}
           detail={formats.time(new Date(drink.time))}
           figure={formats.amount(drink.ml, formats.volume)}
           onPress={() => onOpen(drink)}

@@ -25,3 +25,9 @@ export function nameDay(day: Day, today: Day): string {
   if (offset === 1) return t("days.tomorrow");
   return formatDay(day, day.slice(0, 4) === today.slice(0, 4) ? "short" : "withYear");
 }
+
+/** As `nameDay`, but "yesterday" without its capital. */
+export function nameDayMidSentence(day: Day, today: Day): string {
+  const name = nameDay(day, today);
+  return Math.abs(daysBetween(today, day)) <= 1 ? name.toLowerCase() : name;
+}

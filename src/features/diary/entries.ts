@@ -29,3 +29,8 @@ export function measureOut(
 export function entryName(entry: Draft<FoodEntry>): string {
   return entry.foodSnapshot ? entry.foodSnapshot.name : (entry.name ?? t("diary.unnamedEntry"));
 }
+
+/** Names hold commas of their own, so a dot parts them. */
+export function listNames(entries: Draft<FoodEntry>[]): string {
+  return entries.map(entryName).join(" · ");
+}

@@ -9,7 +9,7 @@ import { meals, type MealSlot } from "@/src/records/foodEntry";
 import { limits } from "@/src/records/limits";
 import { unitSize, type Quantity } from "./quantities";
 
-export type PortionChoice = Quantity & MealSlot;
+export type PortionChoice = Quantity & MealSlot & { countsAsWater?: boolean };
 export type TypedPortion = Omit<PortionChoice, "amount"> & { amount: string };
 
 /** The limit holds for the number typed, and for the g or ml that it comes to. */
@@ -26,7 +26,13 @@ export function portionForm(
 ): FormModel<TypedPortion, PortionChoice> {
   return {
     schema: z
-      .object({ amount: z.string(), unit: z.string(), meal: z.enum(meals), date: daySchema })
+      .object({
+        amount: z.string(),
+        unit: z.string(),
+        meal: z.enum(meals),
+        date: daySchema,
+        countsAsWater: z.boolean().optional(),
+      })
       .transform((typed, context) => {
         const reading = readFigure(
           typed.amount,
@@ -42,6 +48,7 @@ export function portionForm(
       unit: start.unit,
       meal: start.meal,
       date: start.date,
+      countsAsWater: start.countsAsWater ?? false,
     },
   };
 }

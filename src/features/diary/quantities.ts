@@ -2,6 +2,7 @@ import { roundTo } from "@/src/features/numbers/arithmetic";
 import type { Formats } from "@/src/features/numbers/formats";
 import { asTyped, measures } from "@/src/features/numbers/measures";
 import { baseUnits, type FoodSnapshot, type Helping, type Portion } from "@/src/records/food";
+import { limits } from "@/src/records/limits";
 import type { UnitSystem } from "@/src/records/profile";
 
 /** How much of a food, as the person counted it: 2 of "slice", 150 of "g". */
@@ -17,9 +18,12 @@ export const builtInUnits: string[] = [...baseUnits, measures.oz.unit, measures.
 /** Every unit that a food can be counted in. Weight and volume never mix. */
 export function unitsOf(food: FoodSnapshot): Portion[] {
   const imperial = imperialOf[food.baseUnit];
-  const units = [
+  const measured = [
     { label: food.baseUnit, amount: 1 },
     { label: imperial.unit, amount: imperial.size },
+  ];
+  const units = [
+    ...(food.servingsOnly ? [] : measured),
     ...(food.servingSize ? [{ label: SERVING, amount: food.servingSize }] : []),
     ...food.portions,
   ];
@@ -52,9 +56,10 @@ export function usualQuantity(food: FoodSnapshot, unit: string): Quantity {
   return { amount: unit === food.baseUnit ? 100 : 1, unit };
 }
 
-/** What was logged last time if the food still has that unit, else its most natural one. */
+/** What was logged last time if the food as it is now allows that, else its most natural one. */
 export function startingQuantity(food: FoodSnapshot, last?: Quantity): Quantity {
-  if (last && unitSize(food, last.unit) !== undefined)
+  const size = last && unitSize(food, last.unit);
+  if (size && last.amount * size <= limits.portionAmount.max)
     return { amount: last.amount, unit: last.unit };
   return usualQuantity(
     food,
@@ -83,5 +88,6 @@ export function formatQuantity(food: FoodSnapshot, quantity: Quantity, formats: 
   const { amount, unit } = quantity;
   if (isMeasuredUnit(food, unit)) return formats.amount(amount, asTyped(unit));
   const count = formats.amount(amount, asTyped(amount === 1 ? unit : `× ${unit}`));
+  if (food.servingsOnly) return count;
   return `${count} (${formatGrams(food, quantity, formats)})`;
 }

@@ -41,8 +41,12 @@ export const createRecords = `
     "created_at TEXT AS (body ->> '$.createdAt') STORED",
     "food_id TEXT AS (body ->> '$.foodId') STORED",
     "kcal REAL AS (body ->> '$.kcal') STORED",
+    "water_ml INTEGER AS (iif(body ->> '$.countsAsWater', round(body ->> '$.grams'), NULL)) STORED",
   )}
   CREATE INDEX food_entries_date ON food_entries (date, created_at) WHERE deleted = 0;
+  CREATE INDEX food_entries_meal ON food_entries (meal, date) WHERE deleted = 0;
+  CREATE INDEX food_entries_water ON food_entries (date, water_ml)
+    WHERE deleted = 0 AND water_ml IS NOT NULL;
   CREATE INDEX food_entries_uses ON food_entries (date, created_at, meal, food_id, id)
     WHERE deleted = 0 AND food_id IS NOT NULL;
 
