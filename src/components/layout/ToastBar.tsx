@@ -39,5 +39,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: corners.control,
   },
-  message: { flex: 1, padding: space.sm },
+  message: { flex: 1, margin: space.sm },
 });
