@@ -12,6 +12,15 @@ async function openPortion(food = aFood(), options = {}) {
   return app;
 }
 
+it("opens with the whole amount selected, so that typing replaces it", async () => {
+  await openPortion();
+  fireEvent(screen.getByLabelText("Amount"), "focus");
+  expect(screen.getByLabelText("Amount").props).toMatchObject({
+    autoFocus: true,
+    selection: { start: 0, end: 3 },
+  });
+});
+
 it("reads an amount of 12,5 as 12.5", async () => {
   const app = await openPortion();
   await fill("Amount", "12,5");

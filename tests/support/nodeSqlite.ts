@@ -1,3 +1,6 @@
+import { mkdtempSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
 import BetterSqlite from "better-sqlite3";
 import type { SqlConnection, SqlitePort, SqlValue } from "@/src/ports/sqlite";
 
@@ -18,6 +21,10 @@ function connectionTo(file: BetterSqlite.Database): SqlConnection {
       attempt(() => file.prepare(source).all(params) as Row[]),
     closeAsync: () => attempt(() => void file.close()),
   };
+}
+
+export function scratchFile(): string {
+  return join(mkdtempSync(join(tmpdir(), "brimful-")), "diary.db");
 }
 
 export function fileSqlite(path: string): SqlitePort {

@@ -19,6 +19,7 @@ export default function TextBox({
   ...input
 }: TextBoxProps): ReactNode {
   const [focused, setFocused] = useState(false);
+  const [selection, setSelection] = useState<TextInputProps["selection"]>();
   return (
     <View style={[styles.box, focused && styles.focused, invalid && styles.invalid]}>
       {before}
@@ -29,8 +30,14 @@ export default function TextBox({
         maxFontSizeMultiplier={2}
         onFocus={(event) => {
           setFocused(true);
+          // iOS skips `selectTextOnFocus` on `autoFocus`, so typing 50 over 100 would give 10050.
+          if (input.selectTextOnFocus && input.value)
+            setSelection({ start: 0, end: input.value.length });
           onFocus?.(event);
         }}
+        selection={selection}
+        onSelectionChange={() => setSelection(undefined)}
+        onChange={() => setSelection(undefined)}
         onBlur={(event) => {
           setFocused(false);
           onBlur?.(event);

@@ -1,9 +1,6 @@
-import { mkdtempSync } from "node:fs";
-import { tmpdir } from "node:os";
-import path from "node:path";
 import { saveRecords } from "@/src/storage/records";
 import { aDrink, openTestDiary, stored } from "@/tests/support/diary";
-import { fileSqlite } from "@/tests/support/nodeSqlite";
+import { fileSqlite, scratchFile } from "@/tests/support/nodeSqlite";
 
 const drinkOf = (ml) => (tx) => saveRecords(tx, "waterEntry", [aDrink({ ml })]);
 
@@ -33,8 +30,7 @@ it("tells listeners only of what was committed", async () => {
 });
 
 it("keeps a write-ahead log", async () => {
-  const file = path.join(mkdtempSync(path.join(tmpdir(), "brimful-")), "diary.db");
-  const database = await openTestDiary({ sqlite: fileSqlite(file) });
+  const database = await openTestDiary({ sqlite: fileSqlite(scratchFile()) });
   expect(await database.read((sql) => sql.all("PRAGMA journal_mode"))).toEqual([
     { journal_mode: "wal" },
   ]);
