@@ -1,35 +1,46 @@
 import { StackActions, useNavigation, type StaticScreenProps } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import FoodFields from "@/src/components/foodEditor/FoodFields";
+import ProblemsCard from "@/src/components/foodEditor/ProblemsCard";
 import EditPage from "@/src/components/layout/EditPage";
+import ProviderCredit from "@/src/components/packagedFoods/ProviderCredit";
 import Note from "@/src/components/ui/Note";
-import { foodForm, type FoodDetails } from "@/src/features/foods/foodForm";
-import { offerOf } from "@/src/features/foods/foodOffer";
+import { foodForm } from "@/src/features/foods/foodForm";
+import { offerOf, type FoodDestination } from "@/src/features/foods/foodOffer";
+import type { Problem } from "@/src/features/foods/productProblems";
+import type { PartialFood } from "@/src/features/foods/readProduct";
 import { useFormats } from "@/src/hooks/useFormats";
 import { useRecordActions } from "@/src/hooks/useRecordActions";
-import { useRuntime } from "@/src/hooks/useRuntime";
+import { useSaveOwnFood } from "@/src/hooks/useSaveOwnFood";
 import { useScreenForm } from "@/src/hooks/useScreenForm";
 import { t } from "@/src/i18n";
-import type { FoodDraft } from "@/src/records/food";
-import type { MealSlot } from "@/src/records/foodEntry";
 
 type Props = StaticScreenProps<{
-  /** The own food to change. Without one, saving creates a food. */
+  /** The own food to change. Without one, saving creates a food, or a copy of a database food. */
   id?: string;
-  start: Partial<FoodDetails>;
-  slot: MealSlot;
+  start: PartialFood;
+  /** What kept a product from being logged as it was. */
+  problems?: Problem[];
+  slot: FoodDestination;
 }>;
 
 export default function FoodEditorScreen({ route }: Props): ReactNode {
-  const { id, start, slot } = route.params;
+  const { id, start, problems, slot } = route.params;
   const navigation = useNavigation();
-  const { ids } = useRuntime().device;
-  const { save, remove } = useRecordActions("food");
+  const save = useSaveOwnFood();
+  const { remove } = useRecordActions("food");
+  const correcting = start.source === "database";
+  const ownTitle = id ? "foodEditor.editTitle" : "foodEditor.newTitle";
 
   const { form, submit, finish } = useScreenForm(foodForm(start, useFormats()), async (details) => {
-    const food: FoodDraft = { id: id ?? ids.next(), source: "custom", ...details };
-    await save(food);
-    navigation.dispatch(StackActions.popTo("Portion", { offer: offerOf(food), slot }));
+    const params = { offer: offerOf(await save(details, id)), slot };
+    // A Portion further down the stack belongs to a recipe that is being edited.
+    const cameFromPortion = navigation.getState()?.routes.at(-2)?.name === "Portion";
+    navigation.dispatch(
+      cameFromPortion
+        ? StackActions.popTo("Portion", params)
+        : StackActions.replace("Portion", params),
+    );
   });
 
   async function deleteFood(foodId: string): Promise<void> {
@@ -40,13 +51,16 @@ export default function FoodEditorScreen({ route }: Props): ReactNode {
 
   return (
     <EditPage
-      title={t(id ? "foodEditor.editTitle" : "foodEditor.newTitle")}
+      title={t(correcting ? "foodEditor.correctTitle" : ownTitle)}
       onSave={submit}
       deleteLabel={t("foodEditor.delete")}
       onDelete={id ? () => finish(() => deleteFood(id)) : undefined}
     >
       {id && <Note>{t("foodEditor.keepsEntries")}</Note>}
-      <FoodFields control={form.control} />
+      {problems && <ProblemsCard problems={problems} />}
+      {correcting && !problems && <Note>{t("foodEditor.savesCopy")}</Note>}
+      <FoodFields form={form} start={start} />
+      {correcting && start.externalCode && <ProviderCredit />}
     </EditPage>
   );
 }

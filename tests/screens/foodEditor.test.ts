@@ -12,11 +12,15 @@ async function startBread() {
   return app;
 }
 
-async function deleteLoggedFood() {
-  await launchApp({ seed: (tx) => eat(tx, aFood()) });
+async function editLoggedFood(fields) {
+  await launchApp({ seed: (tx) => eat(tx, aFood(fields)) });
   await tap("Add to Lunch");
   await tap("Pasta salad");
   await tap("Edit food");
+}
+
+async function deleteLoggedFood() {
+  await editLoggedFood();
   await tap("Delete food");
 }
 
@@ -53,4 +57,22 @@ it("keeps the entries of a deleted food", async () => {
   await deleteLoggedFood();
   await tap("Back");
   expect(screen.getByRole("heading", { name: "Lunch, 200 kcal" })).toBeVisible();
+});
+
+it("takes a label printed per serving, in kJ and with salt", async () => {
+  const app = await startBread();
+  await fill("Serving size", "40");
+  await tap("Per serving", "radio");
+  await tap("kJ", "radio");
+  await tap("Salt", "radio");
+  await fill("Energy", "418.4");
+  await fill("Salt", "0.4");
+  await tap("Save");
+  expect(await app.stored("food")).toMatchObject([{ per100: { kcal: 250, sodiumMg: 400 } }]);
+});
+
+it("restates a food's sodium when its label is switched to salt", async () => {
+  await editLoggedFood({ per100: { sodiumMg: 40 } });
+  await tap("Salt", "radio");
+  expect(screen.getByLabelText("Salt")).toHaveDisplayValue("0.1");
 });

@@ -1,18 +1,19 @@
 import type { ReactNode } from "react";
-import { useWatch, type Control } from "react-hook-form";
+import { useWatch, type UseFormReturn } from "react-hook-form";
 import ChoiceField from "@/src/components/form/ChoiceField";
-import FigureField from "@/src/components/form/FigureField";
 import TextField from "@/src/components/form/TextField";
 import SectionTitle from "@/src/components/ui/SectionTitle";
 import type { FoodDetails, TypedFood } from "@/src/features/foods/foodForm";
+import type { PartialFood } from "@/src/features/foods/readProduct";
 import { t } from "@/src/i18n";
 import { baseUnits } from "@/src/records/food";
-import NutrientFields from "./NutrientFields";
+import LabelFields from "./LabelFields";
 import PortionRows from "./PortionRows";
 
-type Props = { control: Control<TypedFood, unknown, FoodDetails> };
+type Props = { form: UseFormReturn<TypedFood, unknown, FoodDetails>; start: PartialFood };
 
-export default function FoodFields({ control }: Props): ReactNode {
+export default function FoodFields({ form, start }: Props): ReactNode {
+  const { control } = form;
   const unit = useWatch({ control, name: "baseUnit" });
   const optional = t("form.optional");
   return (
@@ -27,7 +28,7 @@ export default function FoodFields({ control }: Props): ReactNode {
       <TextField
         control={control}
         name="externalCode"
-        label={t("foodEditor.barcode")}
+        label={t("barcode.label")}
         placeholder={optional}
         inputMode="numeric"
       />
@@ -38,16 +39,9 @@ export default function FoodFields({ control }: Props): ReactNode {
         options={baseUnits}
         nameOf={(option) => t(`foodEditor.baseUnits.${option}`)}
       />
-      <SectionTitle>{t("foodEditor.per100", { unit })}</SectionTitle>
-      <NutrientFields control={control} />
+      <SectionTitle>{t("foodEditor.label")}</SectionTitle>
+      <LabelFields form={form} start={start} unit={unit} />
       <SectionTitle>{t("foodEditor.portions")}</SectionTitle>
-      <FigureField
-        control={control}
-        name="servingSize"
-        label={t("foodEditor.servingSize")}
-        unit={unit}
-        placeholder={optional}
-      />
       <PortionRows control={control} unit={unit} />
     </>
   );

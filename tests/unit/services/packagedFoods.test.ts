@@ -1,7 +1,7 @@
 import { addDays } from "date-fns/addDays";
 import { sampleCodes } from "@/dev/sample/products";
 import { UNEDITED_STAMP } from "@/src/records/stamps";
-import { keepFoods } from "@/src/services/foodLog";
+import { keepFoods } from "@/src/services/foodChoices";
 import { lookUpBarcode, saveOwnFood, searchProducts } from "@/src/services/packagedFoods";
 import { setDeleted } from "@/src/storage/records";
 import { NOW } from "@/tests/support/dates";
