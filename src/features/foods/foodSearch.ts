@@ -1,23 +1,15 @@
-import MiniSearch from "minisearch";
+import { findMatches, indexFoods } from "./foodIndex";
 import type { FoodOffer } from "./foodOffer";
+import { stemsOf } from "./words";
 
 export const MIN_QUERY_LENGTH = 2;
 
 export type FoodSearch = (query: string) => FoodOffer[];
 
-/** Lower case and without accents, so that `musli` finds Müsli. `%` is a letter like any other. */
-function wordsOf(text: string): string[] {
-  const plain = text.normalize("NFD").replace(/\p{M}/gu, "").toLowerCase();
-  return plain.match(/[\p{L}\p{N}%]+/gu) ?? [];
-}
-
-/** Indexes foods by name and brand. Every word of a query must begin one of theirs. */
+/** Indexes foods by name and brand. Those that match equally well keep their order. */
 export function createFoodSearch(offers: FoodOffer[]): FoodSearch {
-  const index = new MiniSearch({
-    fields: ["name", "brand"],
-    tokenize: wordsOf,
-    searchOptions: { prefix: true, combineWith: "AND", boost: { name: 2 } },
-  });
-  index.addAll(offers.map(({ food }, id) => ({ id, name: food.name, brand: food.brand })));
-  return (query) => index.search(query).flatMap((hit) => offers[Number(hit.id)] ?? []);
+  const index = indexFoods(offers.map(({ food }) => `${food.name} ${food.brand ?? ""}`));
+  const names = offers.map(({ food }) => [stemsOf(food.name)]);
+  return (query) =>
+    findMatches(index, names, query).flatMap(({ position }) => offers[position] ?? []);
 }
