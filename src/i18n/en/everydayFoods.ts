@@ -1,1 +1,31 @@
-export const everydayFoods = {};
+export const everydayFoods = {
+  everydayFoods: {
+    title: "Everyday foods",
+    showMore: "More everyday foods",
+    searchOffline: "Search everyday foods",
+  },
+  typedMeal: {
+    log_one: "Log {{count}} food · {{kcal}}",
+    log_other: "Log {{count}} foods · {{kcal}}",
+    unsettled_one: "Check {{count}} food below",
+    unsettled_other: "Check {{count}} foods below",
+    searchInstead: "Search for this as one food",
+    quoted: "“{{query}}”",
+    changeFood: "{{name}}, change food",
+    chooseFood: "Foods for “{{query}}”",
+    per100: "{{kcal}} per 100 {{unit}}",
+    amount: "Amount of {{name}}",
+    changeUnit: "{{unit}}, change unit of {{name}}",
+    chooseUnit: "Choose a unit",
+    leaveOut: "Leave out {{name}}",
+    leftOut: "Left out",
+    putBack: "Put back {{name}}",
+    nothingLeft: "Nothing to log",
+    unmatched: "No food has this name. Tap it for close ones, reword it or leave it out.",
+    noChoices: "Nothing on this phone is close. Reword it, or search for it by itself.",
+    noSuchUnit: "This food has no “{{unit}}”. Choose a unit and check the amount.",
+    noUnit: "This food isn't counted in pieces. Choose a unit.",
+    tooLongTitle: "That's a long one",
+    tooLongMessage: "Type a meal in at most {{max}} characters, then log the rest after it.",
+  },
+};
