@@ -5,6 +5,7 @@ import { createConfiguredCloud } from "./cloud";
 import { dialogs } from "./dialogs";
 import { files } from "./files";
 import { haptics } from "./haptics";
+import type { HealthConnect } from "./healthConnect";
 import { http } from "./http";
 import { ids } from "./ids";
 import { links } from "./links";
@@ -12,10 +13,11 @@ import { network } from "./network";
 import { notifications } from "./notifications";
 import { readRegion } from "./region";
 import { sqlite } from "./sqlite";
-import { steps } from "./steps";
+import { createSteps } from "./steps";
 import { timePicker } from "./timePicker";
 
-export function createPhone(): Device {
+/** Expo Go lacks Health Connect, so only the production entry hands it in. */
+export function createPhone(healthConnect?: HealthConnect): Device {
   return {
     camera,
     clock,
@@ -30,7 +32,7 @@ export function createPhone(): Device {
     notifications,
     region: readRegion(),
     sqlite,
-    steps,
+    steps: createSteps(healthConnect),
     timePicker,
   };
 }
