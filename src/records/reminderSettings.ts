@@ -4,12 +4,14 @@ import { limits } from "./limits";
 import type { PhoneSetting } from "./phoneSetting";
 
 /** `HH:mm` on the local clock. */
-const clockTime = z.iso.time({ precision: -1 });
+export const clockTimeSchema = z.iso.time({ precision: -1 });
+export type ClockTime = z.infer<typeof clockTimeSchema>;
 
 const reminderSettingsSchema = z.object({
+  /** What the person asked for. Reminders come only while the phone permits them too. */
   enabled: z.boolean(),
-  startTime: clockTime,
-  endTime: clockTime,
+  startTime: clockTimeSchema,
+  endTime: clockTimeSchema,
   intervalMin: numberIn(limits.reminderIntervalMin).int(),
   skipIfDone: z.boolean(),
 });

@@ -1,1 +1,40 @@
-export const reminders = {};
+export const reminders = {
+  reminders: {
+    title: "Reminders",
+    off: "Off",
+    summary: "{{start}} to {{end}}",
+    switch: "Water reminders",
+    switchHint: "A gentle nudge to drink",
+    next: "Next reminder",
+    nextAt: "{{day}} at {{time}}",
+    goalReached: "You've reached your goal, so the rest of today is quiet.",
+    schedule: "Schedule",
+    startTime: "Start time",
+    endTime: "End time",
+    nextDay: "The next day",
+    onceADay: "One reminder a day",
+    interval: "Interval",
+    oneHour: "1 hour",
+    hours: "{{hours}} hours",
+    hoursAndMinutes: "{{hours}} h {{minutes}} min",
+    skipIfDone: "Skip if goal reached",
+    skipIfDoneHint: "They start again the next day",
+    buttonsHint: "Expand a reminder to add a glass or a bottle straight from it.",
+    denied: {
+      title: "Notifications are turned off",
+      message:
+        "Allow notifications for Brimful in your phone's settings, and reminders will start.",
+      action: "Open settings",
+    },
+    failed: {
+      title: "Couldn't set your reminders",
+      message: "Some of them may not come. Your settings are saved.",
+    },
+    notification: {
+      title: "Time for some water?",
+      morning: "A glass goes well with the morning.",
+      afternoon: "A good moment for a short break and a sip.",
+      late: "A few sips, if you feel like it.",
+    },
+  },
+};
