@@ -21,6 +21,8 @@ const LEADING_UNIT = new RegExp(
   `^(?:(${sizeWords.join("|")}) )?(${UNIT_PATTERN})\\.? (?:of )?(.+)$`,
   "i",
 );
+/** "glass of milk" or "large egg", which are one each. Not "pot noodle". */
+const UNCOUNTED_UNIT = new RegExp(`^(?:${sizeWords.join("|")}|(?:${UNIT_PATTERN}) of) `, "i");
 /** "rice 150g", "toast (2 slices)" or "eggs x2". Not "omega 3". */
 const TRAILING_AMOUNT = new RegExp(
   `^(.+?)[ ,:(-]+(?:(${FIGURE}) ?(${UNIT_PATTERN})|[x×] ?(${FIGURE}))\\)?$`,
@@ -44,8 +46,7 @@ export function readPart(text: string, rules: ReadingRules): TypedPart {
     };
   }
 
-  const part = readUnit(text, rules);
-  return part.unit ? { amount: 1, ...part } : part;
+  return UNCOUNTED_UNIT.test(text) ? { amount: 1, ...readUnit(text, rules) } : { query: text };
 }
 
 function readUnit(text: string, { isFoodName }: ReadingRules): TypedPart {

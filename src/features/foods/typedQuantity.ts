@@ -71,6 +71,7 @@ function pieceOf(food: FoodSnapshot, query: string): string | undefined {
 
 /** Weights suit only foods in g, and volumes only foods in ml. */
 function inBaseUnit(food: FoodSnapshot, unit: string, system: UnitSystem): Quantity | undefined {
+  if (food.servingsOnly) return undefined;
   // "12 oz" of a drink means fluid ounces.
   if (unit === measures.oz.unit) return oneOf(measures.flOz.unit);
   const sizes: Record<string, number> =
