@@ -3,7 +3,7 @@ import { isLoggable, type Product, type ProductHit } from "@/src/features/foods/
 import type { FoodDraft } from "@/src/records/food";
 import type { Database, Transaction } from "@/src/storage/database";
 import { cacheFoods, pruneCachedFoods, readFoodsByCode } from "@/src/storage/foods";
-import { saveRecords } from "@/src/storage/records";
+import { readRecord, saveRecords, setDeleted } from "@/src/storage/records";
 import { fetchHits, fetchProduct } from "./openFoodFacts/client";
 import type { LookupDevice } from "./openFoodFacts/requests";
 
@@ -42,11 +42,16 @@ export async function lookUpBarcode(
   return product;
 }
 
-/** Also deletes a kept database food with its barcode, or Recent would go on offering that one. */
+/**
+ * An own food takes over from a kept database food with its barcode, which Recent would otherwise
+ * go on offering. It inherits that food's star and whether it counts as water.
+ */
 export async function saveOwnFood(tx: Transaction, food: FoodDraft): Promise<void> {
+  await saveRecords(tx, "food", [food]);
   const sameCode = food.externalCode ? await readFoodsByCode(tx, [food.externalCode]) : [];
-  const replaced = sameCode
-    .filter((other) => other.source === "database" && !other.cachedAt)
-    .map((other) => ({ ...other, deleted: true }));
-  await saveRecords(tx, "food", [food, ...replaced]);
+  const replaced = sameCode.find((other) => other.source === "database" && !other.cachedAt);
+  if (!replaced) return;
+  await setDeleted(tx, "food", [replaced.id], true);
+  const choice = await readRecord(tx, "foodChoice", replaced.id);
+  if (choice) await saveRecords(tx, "foodChoice", [{ ...choice, id: food.id }]);
 }

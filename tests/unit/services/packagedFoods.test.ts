@@ -1,8 +1,9 @@
 import { addDays } from "date-fns/addDays";
 import { sampleCodes } from "@/dev/sample/products";
 import { UNEDITED_STAMP } from "@/src/records/stamps";
-import { keepFoods } from "@/src/services/foodChoices";
+import { chooseForFood, keepFoods } from "@/src/services/foodChoices";
 import { lookUpBarcode, saveOwnFood, searchProducts } from "@/src/services/packagedFoods";
+import { readChosenIds } from "@/src/storage/foodChoices";
 import { setDeleted } from "@/src/storage/records";
 import { NOW } from "@/tests/support/dates";
 import { aFood, openTestDiary, stored } from "@/tests/support/diary";
@@ -81,6 +82,13 @@ it("prefers an own food to a cached one", async () => {
   await database.write((tx) => saveOwnFood(tx, mine));
   await search("jumbo");
   expect(await lookUpOats()).toMatchObject({ name: "My oats" });
+});
+
+it("passes a product's star on to its corrected copy", async () => {
+  const oats = await lookUpOats();
+  await database.write((tx) => chooseForFood(tx, oats, "starred", true));
+  await database.write((tx) => saveOwnFood(tx, mine));
+  expect(await database.read((sql) => readChosenIds(sql, "starred"))).toContain(mine.id);
 });
 
 it("leaves no tombstone for a cached hit that an own food replaces", async () => {
