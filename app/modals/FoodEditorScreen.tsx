@@ -33,14 +33,8 @@ export default function FoodEditorScreen({ route }: Props): ReactNode {
   const ownTitle = id ? "foodEditor.editTitle" : "foodEditor.newTitle";
 
   const { form, submit, finish } = useScreenForm(foodForm(start, useFormats()), async (details) => {
-    const params = { offer: offerOf(await save(details, id)), slot };
-    // A Portion further down the stack belongs to a recipe that is being edited.
-    const cameFromPortion = navigation.getState()?.routes.at(-2)?.name === "Portion";
-    navigation.dispatch(
-      cameFromPortion
-        ? StackActions.popTo("Portion", params)
-        : StackActions.replace("Portion", params),
-    );
+    const food = await save(details, id);
+    navigation.dispatch(StackActions.popTo("Portion", { offer: offerOf(food), slot }));
   });
 
   async function deleteFood(foodId: string): Promise<void> {

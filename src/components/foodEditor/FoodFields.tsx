@@ -1,12 +1,11 @@
 import type { ReactNode } from "react";
 import { useWatch, type UseFormReturn } from "react-hook-form";
-import ChoiceField from "@/src/components/form/ChoiceField";
 import TextField from "@/src/components/form/TextField";
+import Columns from "@/src/components/layout/Columns";
 import SectionTitle from "@/src/components/ui/SectionTitle";
 import type { FoodDetails, TypedFood } from "@/src/features/foods/foodForm";
 import type { PartialFood } from "@/src/features/foods/readProduct";
 import { t } from "@/src/i18n";
-import { baseUnits } from "@/src/records/food";
 import LabelFields from "./LabelFields";
 import PortionRows from "./PortionRows";
 
@@ -19,27 +18,21 @@ export default function FoodFields({ form, start }: Props): ReactNode {
   return (
     <>
       <TextField control={control} name="name" label={t("foodEditor.name")} />
-      <TextField
-        control={control}
-        name="brand"
-        label={t("foodEditor.brand")}
-        placeholder={optional}
-      />
-      <TextField
-        control={control}
-        name="externalCode"
-        label={t("barcode.label")}
-        placeholder={optional}
-        inputMode="numeric"
-      />
-      <ChoiceField
-        control={control}
-        name="baseUnit"
-        label={t("foodEditor.measuredIn")}
-        options={baseUnits}
-        nameOf={(option) => t(`foodEditor.baseUnits.${option}`)}
-      />
-      <SectionTitle>{t("foodEditor.label")}</SectionTitle>
+      <Columns minWidth={165}>
+        <TextField
+          control={control}
+          name="brand"
+          label={t("foodEditor.brand")}
+          placeholder={optional}
+        />
+        <TextField
+          control={control}
+          name="externalCode"
+          label={t("barcode.label")}
+          placeholder={optional}
+          inputMode="numeric"
+        />
+      </Columns>
       <LabelFields form={form} start={start} unit={unit} />
       <SectionTitle>{t("foodEditor.portions")}</SectionTitle>
       <PortionRows control={control} unit={unit} />

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useFormState, useWatch, type UseFormReturn } from "react-hook-form";
+import ChoiceField from "@/src/components/form/ChoiceField";
 import FigureField from "@/src/components/form/FigureField";
 import Columns from "@/src/components/layout/Columns";
 import type { FoodDetails, TypedFood } from "@/src/features/foods/foodForm";
@@ -12,7 +13,7 @@ import {
 import type { PartialFood } from "@/src/features/foods/readProduct";
 import { useFormats } from "@/src/hooks/useFormats";
 import { t } from "@/src/i18n";
-import type { BaseUnit } from "@/src/records/food";
+import { baseUnits, type BaseUnit } from "@/src/records/food";
 import { detailKeys, macroKeys, type NutrientKey } from "@/src/records/nutrients";
 import LabelStyleSwitches from "./LabelStyleSwitches";
 
@@ -52,13 +53,22 @@ export default function LabelFields({ form, start, unit }: Props): ReactNode {
 
   return (
     <>
-      <FigureField
-        control={control}
-        name="label.servingSize"
-        label={t("foodEditor.servingSize")}
-        unit={unit}
-        placeholder={label.basis === "per100" ? optional : undefined}
-      />
+      <Columns minWidth={165}>
+        <ChoiceField
+          control={control}
+          name="baseUnit"
+          label={t("foodEditor.measuredIn")}
+          options={baseUnits}
+          nameOf={(option) => t(`foodEditor.baseUnits.${option}`)}
+        />
+        <FigureField
+          control={control}
+          name="label.servingSize"
+          label={t("foodEditor.servingSize")}
+          unit={unit}
+          placeholder={label.basis === "per100" ? optional : undefined}
+        />
+      </Columns>
       <LabelStyleSwitches value={label} unit={unit} onChange={restyle} />
       <Columns minWidth={132}>
         {field("kcal")}
