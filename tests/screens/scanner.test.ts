@@ -21,6 +21,19 @@ it("logs a product in two actions from Today", async () => {
   expect(screen.getByRole("button", { name: "Jumbo oat flakes" })).toHaveTextContent(/148 kcal/);
 });
 
+it("adds a product to the recipe that it was scanned for, and not to the diary", async () => {
+  const app = await launchApp();
+  await tap("Search");
+  await tap("My Foods", "tab");
+  await tap("Create recipe");
+  await tap("Add ingredient");
+  await scan(app, sampleCodes.known);
+  await tap("Save");
+  expect(screen.getByRole("button", { name: "Add ingredient" })).toBeVisible();
+  expect(screen.getByText("Jumbo oat flakes")).toBeVisible();
+  expect(await app.stored("foodEntry")).toEqual([]);
+});
+
 it("ticks and looks up once, however often the camera reports a code", async () => {
   const { device } = await launchApp();
   await tap("Scan");
