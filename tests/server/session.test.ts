@@ -1,11 +1,11 @@
 import { emulators } from "@/firebase.json";
+import { UNEDITED_STAMP } from "@/src/records/stamps";
 import {
   clearStraySession,
   eraseOtherDiary,
   mergeOtherDiary,
   signOutAndKeep,
 } from "@/src/services/account/session";
-import { UNEDITED_STAMP } from "@/src/records/stamps";
 import { putRecords } from "@/src/storage/records";
 import { NOW } from "@/tests/support/dates";
 import { aDrink, aFood } from "@/tests/support/diary";
