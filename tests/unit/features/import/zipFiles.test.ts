@@ -74,14 +74,17 @@ it("refuses a ZIP whose files together unpack to more than 64 MB", () => {
   expect(() => read(zip)).toThrow(/Unpacked, the file is larger than 64 MB/);
 });
 
-it("either reads a garbled ZIP or refuses it with a cause", () => {
+it("refuses a garbled ZIP, unless what it unpacks is intact", () => {
+  const unpack = (bytes) => unpackCsvFiles({ name: "export", bytes }).map(({ text }) => text);
+  const intact = unpack(loseIt);
   fc.assert(
     fc.property(fc.nat(loseIt.length - 1), fc.nat(255), (at, byte) => {
       try {
-        return Array.isArray(read(loseIt.with(at, byte)).foodEntries);
+        return unpack(loseIt.with(at, byte)).every((text) => intact.includes(text));
       } catch (error) {
         return error instanceof FileRefusal;
       }
     }),
+    { numRuns: 1000 },
   );
 });
