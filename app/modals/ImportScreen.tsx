@@ -16,7 +16,7 @@ export default function ImportScreen(): ReactNode {
   const answered = preview?.diary.questions.length === 0;
   return (
     <IntakePage
-      title={t("import.title")}
+      title={t("import.shortTitle")}
       intro={
         <EmptyState
           icon={TrayArrowDownIcon}

@@ -12,7 +12,7 @@ import { t } from "@/src/i18n";
 
 export default function RestoreScreen(): ReactNode {
   const restore = useRestore();
-  const { preview, bringBack, setBringBack, changesDiary } = restore;
+  const { preview, bringBack, setBringBack, toAdd, changesDiary } = restore;
   return (
     <IntakePage
       title={t("restore.title")}
@@ -42,7 +42,7 @@ export default function RestoreScreen(): ReactNode {
           ) : (
             !changesDiary && <Note>{t("file.nothingNew")}</Note>
           )}
-          <FileCounts contents={preview.contents} counts={preview.counts} />
+          <FileCounts contents={preview.contents} counts={{ ...preview.counts, add: toAdd }} />
         </>
       )}
     </IntakePage>

@@ -16,6 +16,8 @@ type RestorePreview = { name: string; backup: Backup; contents: Contents; counts
 export type Restore = FileIntake<RestorePreview> & {
   bringBack: boolean;
   setBringBack: (bringBack: boolean) => void;
+  /** Includes what is brought back. */
+  toAdd: number;
   changesDiary: boolean;
 };
 
@@ -38,6 +40,6 @@ export function useRestore(): Restore {
   });
 
   const { add = 0, replace = 0, remove = 0, deletedSince = 0 } = intake.preview?.counts ?? {};
-  const changesDiary = add + replace + remove + (bringBack ? deletedSince : 0) > 0;
-  return { ...intake, bringBack, setBringBack, changesDiary };
+  const toAdd = bringBack ? add + deletedSince : add;
+  return { ...intake, bringBack, setBringBack, toAdd, changesDiary: toAdd + replace + remove > 0 };
 }

@@ -62,7 +62,7 @@ export const data = {
     hint: "Bring back a JSON export",
     introTitle: "Bring your diary back",
     intro:
-      "Choose a file that “Export as JSON” made. It joins whatever is on this phone, and you see what will change first.",
+      "Choose a file that “Export as JSON” made. It is merged with whatever is on this phone. You see a preview before anything changes.",
     confirm: "Restore",
     bringBack: "Bring back deleted items",
     bringBackHint_one: "{{count}} item in this file was deleted later",
@@ -78,6 +78,7 @@ export const data = {
   },
   import: {
     title: "Import from another app",
+    shortTitle: "Import a diary",
     hint: "MyFitnessPal, Cronometer or Lose It",
     introTitle: "Bring your history along",
     intro:
@@ -137,7 +138,7 @@ export const data = {
     sent: "What leaves this phone",
     lookups: {
       title: "Food lookups",
-      text: "Search words and barcodes go to Open Food Facts, which also sees your internet address. Your diary doesn't.",
+      text: "Search words and barcodes go to Open Food Facts, which also sees your internet address. It is never sent your diary.",
     },
     account: {
       title: "Your account, if you make one",
@@ -158,11 +159,11 @@ export const data = {
     },
     licence: {
       title: "Open Database License",
-      text: "The terms of Open Food Facts' data (ODbL 1.0)",
+      text: "The ODbL covers Open Food Facts' data",
     },
     usda: {
-      title: "USDA Standard Reference 28",
-      text: "Everyday foods, built in. Public domain, from the US Department of Agriculture",
+      title: "USDA",
+      text: "Everyday foods, from the US Department of Agriculture's Standard Reference 28 (public domain)",
     },
     contact: "Questions about your data: {{contact}}",
   },
