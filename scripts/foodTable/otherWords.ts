@@ -10,6 +10,7 @@ const otherWords = new Map([
   ["chili", "chilli"],
   ["cooky", "biscuits"],
   ["doughnut", "donut"],
+  ["dry", "dried powder"],
   ["eggplant", "aubergine"],
   ["ground", "minced"],
   ["lowfat", "low fat"],
@@ -18,6 +19,7 @@ const otherWords = new Map([
   ["shrimp", "prawns"],
   ["soy", "soya"],
   ["soymilk", "soy soya milk"],
+  ["uncooked", "dry raw"],
   ["yogurt", "yoghurt"],
   ["zucchini", "courgette"],
 ]);

@@ -1,12 +1,11 @@
 import type { TableRow } from "@/src/features/everydayFoods/foodTable";
+import { ML_PER_CUP } from "@/src/features/foods/typedQuantity";
 import { roundTo } from "@/src/features/numbers/arithmetic";
 import { measures } from "@/src/features/numbers/measures";
 import { limits } from "@/src/records/limits";
 import { nutrientKeys } from "@/src/records/nutrients";
 import type { ListedFood } from "./everydayList";
 import { groups, type UsdaFood } from "./usda";
-
-const ML_PER_CUP = 8 * measures.flOz.size;
 
 /** Drinks that USDA files with dairy, fruit, vegetables or beans. */
 const DRINK = /^(Milk|Soymilk|Eggnog)\b|^[^,]*\b(juice|nectar|smoothie)\b/i;

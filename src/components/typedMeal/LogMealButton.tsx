@@ -1,4 +1,7 @@
 import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { sizes } from "@/constants/theme";
+import AppText from "@/src/components/ui/AppText";
 import Button from "@/src/components/ui/Button";
 import { nutrientsOf } from "@/src/features/diary/entries";
 import type { FoodOffer } from "@/src/features/foods/foodOffer";
@@ -16,18 +19,29 @@ export default function LogMealButton({ parts, onLog }: Props): ReactNode {
   const offers = parts.flatMap(({ offer }) => offer ?? []);
   const unsettled = parts.length - offers.length;
 
-  function label(): string {
-    if (parts.length === 0) return t("typedMeal.nothingLeft");
-    if (unsettled > 0) return t("typedMeal.unsettled", { count: unsettled });
-    const kcal = sum(offers.map(({ food, quantity }) => nutrientsOf(food, quantity).kcal));
-    return t("typedMeal.log", { count: offers.length, kcal: formats.amount(kcal, measures.kcal) });
+  if (unsettled > 0 || parts.length === 0) {
+    return (
+      <View style={styles.waiting}>
+        <AppText variant="strong" color="muted" centered>
+          {unsettled > 0
+            ? t("typedMeal.unsettled", { count: unsettled })
+            : t("typedMeal.nothingLeft")}
+        </AppText>
+      </View>
+    );
   }
 
+  const total = sum(offers.map(({ food, quantity }) => nutrientsOf(food, quantity).kcal));
+  const kcal = formats.amount(total, measures.kcal);
   return (
     <Button
-      label={label()}
-      disabled={unsettled > 0 || parts.length === 0}
+      label={t("typedMeal.log", { count: offers.length, kcal })}
       onPress={() => onLog(offers)}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // As high as the button, so that the parts below do not jump.
+  waiting: { minHeight: sizes.control, justifyContent: "center" },
+});

@@ -34,11 +34,13 @@ export default function PartFood({ row, name }: Props): ReactNode {
             <AppText variant="strong" numberOfLines={3}>
               {name}
             </AppText>
-            <CaretDownIcon size={sizes.iconSmall} weight="bold" color={colors.accent} />
+            <View>
+              <CaretDownIcon size={sizes.iconSmall} weight="bold" color={colors.accent} />
+            </View>
           </View>
           {food?.brand && <Note>{food.brand}</Note>}
         </Tappable>
-        <AppText variant="amount" color="muted">
+        <AppText variant="amount" color="muted" style={styles.kcal}>
           {leftOut ? t("typedMeal.leftOut") : kcal}
         </AppText>
       </Spread>
@@ -49,6 +51,7 @@ export default function PartFood({ row, name }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   food: { flex: 1 },
-  button: { flexShrink: 1 },
+  button: { flexShrink: 1, paddingVertical: space.xs },
+  kcal: { paddingVertical: space.xs },
   name: { flexDirection: "row", alignItems: "center", gap: space.xs },
 });

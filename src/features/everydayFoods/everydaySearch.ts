@@ -1,7 +1,7 @@
 import { findMatches, loadFoodIndex, type FoodIndex } from "@/src/features/foods/foodIndex";
 import { offerOf, type FoodOffer } from "@/src/features/foods/foodOffer";
 import type { Match, Name } from "@/src/features/foods/rankHits";
-import { phraseOf, shortFormsOf, stemsOf, wordsOf } from "@/src/features/foods/words";
+import { isWithin, phraseOf, shortFormsOf, stemsOf } from "@/src/features/foods/words";
 import { foodOf, type FoodTable, type PackedFoodTable } from "./foodTable";
 
 const MAX_RESULTS = 40;
@@ -33,12 +33,20 @@ function unpack(packed: PackedFoodTable): Catalogue {
 /** The listed foods first, then the rest of USDA's table. */
 export function searchEverydayFoods(query: string): FoodOffer[] {
   const matches = matchesOf(query);
-  return offersOf(matches.length > 0 ? matches : plainerMatchesOf(query));
+  if (matches.length === 0) return offersAt(listedWithin(query));
+  const ranked = [
+    ...matches.filter(({ byName }) => byName),
+    ...describedAs(query, matches),
+    ...matches,
+  ];
+  return offersAt(ranked.map(({ position }) => position));
 }
 
 /** The food that goes by this name. One that merely has these words would be a guess. */
 export function everydayFoodCalled(query: string): FoodOffer | undefined {
-  return offersOf(matchesOf(query).filter(({ named }) => named))[0];
+  const matches = matchesOf(query);
+  const match = matches.find(({ named }) => named) ?? describedAs(query, matches)[0];
+  return match && offersAt([match.position])[0];
 }
 
 /** Whether a listed food has just this name, such as "mac and cheese" or "rice, white". */
@@ -47,43 +55,40 @@ export function isEverydayName(text: string): boolean {
 }
 
 function matchesOf(query: string): Match[] {
-  const { index, stems, rows } = catalogue();
-  const matches = findMatches(index, stems, query).slice(0, MAX_RESULTS);
-  const typed = inAnyOrder(query);
-  const described = matches
-    .filter(({ byName }) => !byName)
-    .map((match) => ({
-      ...match,
-      named: namesIn(rows[match.position]?.[1] ?? "")
-        .map(inAnyOrder)
-        .includes(typed),
-    }))
-    .sort((a, b) => Number(b.named) - Number(a.named));
-  return [...matches.filter(({ byName }) => byName), ...described];
+  const { index, stems } = catalogue();
+  return findMatches(index, stems, query).slice(0, MAX_RESULTS);
 }
 
-/** "Fish, herring, Atlantic, raw" is called herring, and Atlantic herring. */
-function namesIn(description: string): string[] {
-  return shortFormsOf(description.replace(KIND, "")).slice(0, 2);
+/** "Fish, pike, northern, raw" is described as pike, and as northern pike. */
+function describedAs(query: string, matches: Match[]): Match[] {
+  const typed = inAnyOrder(query);
+  return matches.filter(({ position }) => {
+    const [, description = ""] = catalogue().rows[position] ?? [];
+    const [food = "", variety = ""] = description.replace(KIND, "").split(",");
+    return inAnyOrder(food) === typed || inAnyOrder(food + variety) === typed;
+  });
 }
 
 function inAnyOrder(text: string): string {
   return stemsOf(text).sort().join(" ");
 }
 
-/** A name ends with what the food is, so "organic dijon mustard" is nearest to mustard. */
-function plainerMatchesOf(query: string): Match[] {
-  for (const length of [2, 1]) {
-    const ending = wordsOf(query).slice(-length).join(" ");
-    const matches = matchesOf(ending).filter(({ byName, named }) => byName && named);
-    if (matches.length > 0) return matches;
-  }
-  return [];
+/** The listed foods whose name is part of the query, the longest name first. */
+function listedWithin(query: string): number[] {
+  const typed = stemsOf(query);
+  // A name ends with what the food is: "honey mustard" is nearer to mustard than to honey.
+  const lateness = (name: Name): number => Math.max(...name.map((stem) => typed.indexOf(stem)));
+  return catalogue()
+    .stems.flatMap((names, position) => names.map((name) => ({ name, position })))
+    .filter(({ name }) => isWithin(name, typed))
+    .sort((a, b) => b.name.length - a.name.length || lateness(b.name) - lateness(a.name))
+    .map(({ position }) => position);
 }
 
-function offersOf(matches: Match[]): FoodOffer[] {
+/** A position that comes twice keeps its first place. */
+function offersAt(positions: number[]): FoodOffer[] {
   const { rows, names } = catalogue();
-  return matches.flatMap(({ position }) => {
+  return [...new Set(positions)].flatMap((position) => {
     const row = rows[position];
     return row ? offerOf(foodOf(row, names[position]?.[0])) : [];
   });

@@ -39,9 +39,9 @@ export function findMatches(index: FoodIndex, names: Name[][], query: string): M
 function findHits(index: FoodIndex, words: string[]): SearchResult[] {
   const hits = index.search({ combineWith: "AND", queries: words.map(asSpelt) });
   if (hits.length > 0) return hits;
-  const queries = words.map((word) =>
-    index.search(asSpelt(word)).length > 0 ? asSpelt(word) : asMistyped(word),
-  );
+  const typos = words.filter((word) => index.search(asSpelt(word)).length === 0);
+  if (typos.length === 0) return [];
+  const queries = words.map((word) => (typos.includes(word) ? asMistyped(word) : asSpelt(word)));
   return index.search({ combineWith: "AND", queries });
 }
 

@@ -10,7 +10,7 @@ import { MIN_QUERY_LENGTH, type FoodSearch } from "./foodSearch";
 import { parseTypedMeal } from "./parseTypedMeal";
 import { hasAmount } from "./typedAmounts";
 import type { TypedPart } from "./typedPart";
-import { phraseOf, shortFormsOf, stemsOf } from "./words";
+import { isWithin, phraseOf, stemsOf } from "./words";
 
 export const MAX_MEAL_LENGTH = 400;
 
@@ -67,11 +67,12 @@ function foodCalled(query: string, searchPersonal: FoodSearch): FoodOffer | unde
   );
 }
 
+/** The added commas let a name match whole, or as far as one of its own commas. */
 function isPersonalName(text: string, searchPersonal: FoodSearch): boolean {
+  const typed = phraseOf(`${text},`);
   return closest(searchPersonal(text))
-    .flatMap(({ food }) => [...shortFormsOf(food.name), brandedName(food), food.brand ?? ""])
-    .map(phraseOf)
-    .includes(phraseOf(text));
+    .flatMap(({ food }) => (food.brand ? [food.name, food.brand, brandedName(food)] : food.name))
+    .some((name) => phraseOf(`${name},`).startsWith(typed));
 }
 
 /** A common word finds hundreds of own foods, and any that it names are among the first. */
@@ -81,8 +82,4 @@ function closest(offers: FoodOffer[]): FoodOffer[] {
 
 function brandedName({ brand = "", name }: FoodDraft): string {
   return `${brand} ${name}`;
-}
-
-function isWithin(stems: string[], others: string[]): boolean {
-  return stems.every((stem) => others.includes(stem));
 }

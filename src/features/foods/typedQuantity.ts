@@ -7,7 +7,7 @@ import type { TypedPart } from "./typedPart";
 import { unitWritten } from "./typedUnits";
 import { stemsOf } from "./words";
 
-const ML_PER_CUP = 8 * measures.flOz.size;
+export const ML_PER_CUP = 8 * measures.flOz.size;
 const ML_PER_PINT = { metric: 568, imperial: 473 };
 
 const mlPerSpoon = new Map([
@@ -40,13 +40,18 @@ export function oneTypedUnit(
     oneOf(unitsOf(food).find(({ label }) => labelWords(label).join(" ") === unit)?.label) ??
     inBaseUnit(food, unit, system) ??
     inOtherSpoon(food, unit) ??
-    oneOf(food.portions.find(({ label }) => labelWords(label).includes(unit))?.label) ??
+    oneOf(singlesOf(food).find((label) => labelWords(label).includes(unit))) ??
     oneOf(unit === "piece" ? pieceOf(food, query) : undefined)
   );
 }
 
 function oneOf(unit: string | undefined): Quantity | undefined {
   return unit === undefined ? undefined : { amount: 1, unit };
+}
+
+/** The labels of a food's portions, but not "2 slices", which is not one slice. */
+function singlesOf(food: FoodSnapshot): string[] {
+  return food.portions.map(({ label }) => label).filter((label) => !/^[\d.,/]+ /.test(label));
 }
 
 /** "Large rasher, grilled" gives `large` and `slice`. */
@@ -59,7 +64,7 @@ function labelWords(label: string): string[] {
 
 /** What a bare count is of: the portion named after the food, or else the first that is one item. */
 function pieceOf(food: FoodSnapshot, query: string): string | undefined {
-  const labels = food.portions.map(({ label }) => label);
+  const labels = singlesOf(food);
   const typed = stemsOf(query);
   return (
     labels.find((label) => stemsOf(label).every((stem) => typed.includes(stem))) ??

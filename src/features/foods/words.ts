@@ -18,6 +18,7 @@ export function wordsOf(text: string): string[] {
 
 /** What a word has in common with its plural. It need not be English: cookies give `cooky`. */
 export function stemOf(word: string): string {
+  if (!word.endsWith("s") && !word.endsWith("e")) return word;
   return word
     .replace(/(..)ies?$/, "$1y")
     .replace(/(ch|sh|ss|x|o)es?$/, "$1")
@@ -26,6 +27,10 @@ export function stemOf(word: string): string {
 
 export function stemsOf(text: string): string[] {
   return wordsOf(text).map(stemOf);
+}
+
+export function isWithin(stems: string[], others: string[]): boolean {
+  return stems.every((stem) => others.includes(stem));
 }
 
 /** Keeps the order, joiners and commas, which tell "banana, bread" from "banana bread". */

@@ -67,6 +67,11 @@ it.each(["g", "kg", "oz"])("has no %s of a recipe that was not weighed", (unit) 
   expect(reviewLast(`1 ${unit} hotpot`, { own }).problem).toMatch(`has no “${unit}”`);
 });
 
+it("does not take a portion of 2 slices for one slice", () => {
+  const own = [aFood({ name: "Loaf", portions: [{ label: "2 slices", amount: 70 }] })];
+  expect(reviewLast("1 slice loaf", { own }).problem).toMatch("has no “slice”");
+});
+
 it("keeps the typed figure when a unit is chosen for it", () => {
   const { offer } = reviewLast("200 rice", { changes: { unit: "g" } });
   expect(offer.quantity).toEqual({ amount: 200, unit: "g" });
