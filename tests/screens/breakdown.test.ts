@@ -28,3 +28,9 @@ it("says when some entries lack a nutrient", () => {
 it("shows a nutrient that no entry knows as unknown, not zero", () => {
   expect(screen.getByText("– / 2300 mg")).toBeVisible();
 });
+
+it("names a food under each nutrient that it gave", () => {
+  // Both have calories and three macros. Only the salad has fibre.
+  expect(screen.getAllByText("Stew")).toHaveLength(4);
+  expect(screen.getAllByText("Pasta salad")).toHaveLength(5);
+});

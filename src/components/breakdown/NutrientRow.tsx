@@ -11,6 +11,7 @@ import { useFormats } from "@/src/hooks/useFormats";
 import { t } from "@/src/i18n";
 import type { FoodEntry } from "@/src/records/foodEntry";
 import type { NutrientKey } from "@/src/records/nutrients";
+import TopSources from "./TopSources";
 
 type Props = { nutrient: NutrientKey; entries: FoodEntry[]; target: number };
 
@@ -33,6 +34,7 @@ export default function NutrientRow({ nutrient, entries, target }: Props): React
         </AppText>
       </Spread>
       <ProgressBar value={total ?? 0} target={target} color={barColors[nutrient] ?? "muted"} />
+      <TopSources nutrient={nutrient} entries={entries} />
       {lacking > 0 && <Note>{t("breakdown.lacking", { count: lacking })}</Note>}
     </View>
   );
