@@ -10,8 +10,6 @@ export const LARGEST_LABEL_SCALE = 1.3;
 
 const HEIGHT = 150;
 const BAR_SHARE_OF_DAY = 0.68;
-/** Bars any narrower touch each other, or the space between them would look like unlogged days. */
-const NARROWEST_SPACED_DAY = 5;
 const DIGIT_WIDTH = 7.5;
 /** The page's gutter, then the card's border and padding. */
 const SIDE_MARGIN = space.lg + 1 + space.lg;
@@ -37,8 +35,11 @@ export function usePlot(dayCount: number, values: Range): Plot {
   // Room for four digits at least, so that the days of one chart line up with the next one's.
   const digits = Math.max(4, ...valueLabels.map((label) => label.length));
   const width = screen.width - 2 * SIDE_MARGIN - space.sm - digits * DIGIT_WIDTH * labelScale;
-  const dayWidth = width / dayCount;
-  const barWidth = dayWidth < NARROWEST_SPACED_DAY ? dayWidth : dayWidth * BAR_SHARE_OF_DAY;
+  // Thin bars would come out uneven if they began and ended between pixels.
+  const inWholePixels = (points: number): number =>
+    Math.floor(points * screen.scale) / screen.scale;
+  const dayWidth = inWholePixels(width / dayCount);
+  const barWidth = inWholePixels(dayWidth * BAR_SHARE_OF_DAY);
   return { min, max, width, height: HEIGHT, dayWidth, barWidth, valueLabels, labelScale };
 }
 
