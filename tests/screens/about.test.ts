@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { version } from "@/package.json";
+import { launchSignedIn } from "@/tests/support/account";
 import { launchApp } from "@/tests/support/app";
 import { openSetting, tap } from "@/tests/support/user";
 
@@ -25,4 +26,10 @@ it("names food lookups but no account in a build without accounts", async () => 
   await openSetting("Privacy and About");
   expect(screen.getByText(/Search words and barcodes go to Open Food Facts/)).toBeVisible();
   expect(screen.queryByText(/Firebase/)).toBeNull();
+});
+
+it("says where an account's data goes in a build with accounts", async () => {
+  await launchSignedIn();
+  await openSetting("Privacy and About");
+  expect(screen.getByText(/e-mail address and diary go to the publisher's Firebase/)).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { MAX_FILE_BYTES } from "@/src/features/files/refusal";
 import { saveRecords } from "@/src/storage/records";
+import { deleteAllData } from "@/tests/support/account";
 import { launchApp } from "@/tests/support/app";
 import {
   bytesOf,
@@ -47,17 +48,19 @@ describe("export", () => {
 });
 
 describe("restore", () => {
-  it("brings a 600 kcal quick add back to a new phone, and ends on Today", async () => {
-    const old = await launchApp({ seed: (tx) => saveRecords(tx, "foodEntry", [aTotalsEntry()]) });
+  it("brings a 600 kcal quick add back after Delete all data, and ends on Today", async () => {
+    const app = await launchApp({ seed: (tx) => saveRecords(tx, "foodEntry", [aTotalsEntry()]) });
+    const before = await app.stored("foodEntry");
     await openSetting("Export as JSON");
-    old.close();
+    const [exported] = app.device.files.cached;
+    await deleteAllData();
 
-    const app = await launchApp({ fresh: true });
     await tap("Restore from a file");
-    await choose(app, old.device.files.cached[0].text);
+    await choose(app, exported.text);
     await confirm("Restore");
+
     expect(screen.getByText("1400")).toBeVisible();
-    expect(await app.stored("foodEntry")).toEqual(await old.stored("foodEntry"));
+    expect(await app.stored("foodEntry")).toEqual(before);
   });
 
   it("shows what a file holds, and changes nothing yet", async () => {

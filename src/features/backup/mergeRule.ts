@@ -1,4 +1,5 @@
 import { sameContent } from "@/src/records/kinds";
+import { pickWinner } from "@/src/records/winner";
 import type { AnyRecord } from "./backupFile";
 
 /**
@@ -13,15 +14,8 @@ export type MergeOutcome = "add" | "replace" | "remove" | "keep" | "deletedSince
 export function mergeOutcome(fromFile: AnyRecord, stored: AnyRecord | undefined): MergeOutcome {
   if (!stored || "cachedAt" in stored) return "add";
   if (sameContent(fromFile, stored) || (fromFile.deleted && stored.deleted)) return "keep";
-  if (!fileWins(fromFile, stored)) return stored.deleted ? "deletedSince" : "keep";
+  // The file wins a tie, because every install stamps its onboarding alike.
+  if (pickWinner(fromFile, stored) === stored) return stored.deleted ? "deletedSince" : "keep";
   if (stored.deleted) return "add";
   return fromFile.deleted ? "remove" : "replace";
-}
-
-function fileWins(fromFile: AnyRecord, stored: AnyRecord): boolean {
-  if ("steps" in fromFile && "steps" in stored && fromFile.steps !== stored.steps) {
-    return fromFile.steps > stored.steps;
-  }
-  // Every install stamps its onboarding alike, and the file's answers are the ones wanted back.
-  return fromFile.updatedAt >= stored.updatedAt;
 }

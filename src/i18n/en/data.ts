@@ -138,7 +138,7 @@ export const data = {
     sent: "What leaves this phone",
     lookups: {
       title: "Food lookups",
-      text: "Search words and barcodes go to Open Food Facts, which also sees your internet address. It is never sent your diary.",
+      text: "Search words and barcodes go to Open Food Facts, which also sees your language and internet address. It is never sent your diary.",
     },
     account: {
       title: "Your account, if you make one",

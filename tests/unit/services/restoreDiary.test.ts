@@ -7,6 +7,7 @@ import { previewRestore, readBackup, restoreBackup } from "@/src/services/restor
 import { saveWeight } from "@/src/services/weights";
 import { openDatabase } from "@/src/storage/openDatabase";
 import { saveRecords, selectRecords, setDeleted } from "@/src/storage/records";
+import { wipe } from "@/src/storage/wipe";
 import { bytesOf, formatOneExport } from "@/tests/support/dataFiles";
 import { NOW, TODAY } from "@/tests/support/dates";
 import { aDrink, aFood, aTotalsEntry, eat, stored } from "@/tests/support/diary";
@@ -50,7 +51,7 @@ it("restores an export of format 1 whole, and marks all of it for sync", async (
   );
 });
 
-it("gives an empty phone the same records that were exported", async () => {
+it("gives back the same records after export, delete and restore", async () => {
   const day = fc.record({
     date: fc.integer({ min: 10, max: 28 }).map((number) => `2026-02-${number}`),
     name: fc.string({ unit: "binary", minLength: 1 }),
@@ -72,9 +73,11 @@ it("gives an empty phone the same records that were exported", async () => {
   };
   await fc.assert(
     fc.asyncProperty(fc.array(day), async (days) => {
-      const original = await phone(log(days));
-      const restored = await restore(await phone(), await exportOf(original));
-      expect(await everything(restored)).toEqual(await everything(original));
+      const database = await phone(log(days));
+      const before = await everything(database);
+      const file = await exportOf(database);
+      await wipe(database);
+      expect(await everything(await restore(database, file))).toEqual(before);
     }),
     { numRuns: 30 },
   );

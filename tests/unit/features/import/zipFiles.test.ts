@@ -76,11 +76,12 @@ it("refuses a ZIP whose files together unpack to more than 64 MB", () => {
 
 it("refuses a garbled ZIP, unless what it unpacks is intact", () => {
   const unpack = (bytes) => unpackCsvFiles({ name: "export", bytes }).map(({ text }) => text);
-  const intact = unpack(loseIt);
+  const intact = [loseItFoods, loseItWeights];
+  const zip = zipOf({ "food-logs.csv": loseItFoods, "weights.csv": loseItWeights });
   fc.assert(
-    fc.property(fc.nat(loseIt.length - 1), fc.nat(255), (at, byte) => {
+    fc.property(fc.nat(zip.length - 1), fc.nat(255), (at, byte) => {
       try {
-        return unpack(loseIt.with(at, byte)).every((text) => intact.includes(text));
+        return unpack(zip.with(at, byte)).every((text) => intact.includes(text));
       } catch (error) {
         return error instanceof FileRefusal;
       }
