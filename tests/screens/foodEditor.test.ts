@@ -76,3 +76,17 @@ it("restates a food's sodium when its label is switched to salt", async () => {
   await tap("Salt", "radio");
   expect(screen.getByLabelText("Salt")).toHaveDisplayValue("0.1");
 });
+
+it("keeps a food's figures per 100 until its serving has a size", async () => {
+  await editLoggedFood({ kcal: 200 });
+  await tap("Per serving", "radio");
+  expect(screen.getByRole("alert")).toHaveTextContent("Enter the serving size first.");
+  expect(screen.getByLabelText("Calories")).toHaveDisplayValue("200");
+});
+
+it("restates a food's figures for its serving", async () => {
+  await editLoggedFood({ kcal: 200 });
+  await fill("Serving size", "40");
+  await tap("Per serving", "radio");
+  expect(screen.getByLabelText("Calories")).toHaveDisplayValue("80");
+});

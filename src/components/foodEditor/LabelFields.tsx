@@ -6,6 +6,7 @@ import Columns from "@/src/components/layout/Columns";
 import type { FoodDetails, TypedFood } from "@/src/features/foods/foodForm";
 import {
   blankMacroIsZero,
+  printedAmount,
   printedMeasure,
   restyleLabel,
   type LabelStyle,
@@ -37,6 +38,12 @@ export default function LabelFields({ form, start, unit }: Props): ReactNode {
 
   function restyle(change: Partial<LabelStyle>): void {
     const restyled = restyleLabel(label, change, start, formats);
+    // The figures that the food came with cannot be converted to a serving of unknown size.
+    if (start.per100 && !printedAmount(start, restyled, formats)) {
+      const message = t("foodEditor.needsServing");
+      return form.setError("label.servingSize", { message }, { shouldFocus: true });
+    }
+    form.clearErrors("label.servingSize");
     form.setValue("label", restyled, { shouldValidate: isSubmitted });
   }
 

@@ -55,7 +55,7 @@ function perNutrient(textOf: (key: NutrientKey) => string): Figures {
 }
 
 /** The g or ml that the figures are for. Undefined for a serving whose size is not yet given. */
-function printedAmount(
+export function printedAmount(
   food: PartialFood,
   label: LabelHeading,
   formats: Formats,

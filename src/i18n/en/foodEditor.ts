@@ -14,7 +14,7 @@ export const foodEditor = {
     mineral: "Sodium or salt",
     minerals: { sodium: "Sodium", salt: "Salt" },
     servingSize: "Serving size",
-    needsServing: "Enter the size of the serving that these figures are for.",
+    needsServing: "Enter the serving size first.",
     portions: "Portions",
     portionName: "Portion {{number}} name",
     portionSize: "Portion {{number}} size",

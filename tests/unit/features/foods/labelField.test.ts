@@ -32,7 +32,7 @@ it("turns salt into sodium", () => {
 
 it("needs a size for figures per serving", () => {
   expect(read({ basis: "perServing" }, { kcal: "150" })).toEqual([
-    "servingSize: Enter the size of the serving that these figures are for.",
+    "servingSize: Enter the serving size first.",
   ]);
 });
 
