@@ -1,15 +1,16 @@
 import type { ReactNode } from "react";
 import { Keyboard } from "react-native";
+import CloudRemains from "@/src/components/account/CloudRemains";
 import FieldError from "@/src/components/form/FieldError";
 import TextField from "@/src/components/form/TextField";
 import Page from "@/src/components/layout/Page";
 import TopBar from "@/src/components/navigation/TopBar";
 import AppText from "@/src/components/ui/AppText";
 import Button from "@/src/components/ui/Button";
+import Card from "@/src/components/ui/Card";
 import Note from "@/src/components/ui/Note";
 import { deletionForm } from "@/src/features/account/accountForms";
-import { reportFailure } from "@/src/hooks/reportFailure";
-import { useAccountActions, useConfirmErase } from "@/src/hooks/useAccount";
+import { useAccountActions } from "@/src/hooks/useAccount";
 import { useAccountRequest } from "@/src/hooks/useAccountRequest";
 import { useModelForm } from "@/src/hooks/useModelForm";
 import { useSyncReport } from "@/src/hooks/useSync";
@@ -18,21 +19,17 @@ import { t } from "@/src/i18n";
 
 export default function DeleteAllScreen(): ReactNode {
   const report = useSyncReport();
-  const { deleteAllData, erasePhone } = useAccountActions();
-  const confirmErase = useConfirmErase();
+  const { deleteAllData } = useAccountActions();
   const { send, busy, problem, message } = useAccountRequest();
   const form = useModelForm(deletionForm);
   useClearedToast();
+  const email = report?.session?.email;
   const cloudRemains = problem !== undefined && problem !== "storage";
 
   const submit = form.handleSubmit(() => {
     Keyboard.dismiss();
     send(deleteAllData);
   });
-
-  async function erasePhoneOnly(): Promise<void> {
-    if (await confirmErase(t("deleteAll.phoneOnlyHint"))) await erasePhone();
-  }
 
   return (
     <Page
@@ -46,27 +43,26 @@ export default function DeleteAllScreen(): ReactNode {
         />
       }
     >
-      <FieldError message={cloudRemains ? `${t("deleteAll.cloudRemains")} ${message}` : message} />
-      {cloudRemains && (
-        <Button
-          kind="secondary"
-          label={t("deleteAll.phoneOnly")}
-          onPress={() => reportFailure(erasePhoneOnly())}
-        />
+      {cloudRemains ? (
+        <CloudRemains cause={message} lostEmail={problem === "sessionLost" ? email : undefined} />
+      ) : (
+        <>
+          <Card>
+            <AppText>{t("deleteAll.phone")}</AppText>
+            {email ? <AppText>{t("deleteAll.cloud", { email })}</AppText> : null}
+            {report?.userId && !email ? <AppText>{t("deleteAll.signedOut")}</AppText> : null}
+            <Note>{t("deleteAll.final")}</Note>
+          </Card>
+          <TextField
+            control={form.control}
+            name="word"
+            label={t("deleteAll.label", { word: t("deleteAll.word") })}
+            autoCapitalize="characters"
+            autoCorrect={false}
+          />
+          <FieldError message={message} />
+        </>
       )}
-      <AppText>{t("deleteAll.phone")}</AppText>
-      {report?.session && (
-        <AppText>{t("deleteAll.cloud", { email: report.session.email })}</AppText>
-      )}
-      {report?.userId && !report.session && <AppText>{t("deleteAll.signedOut")}</AppText>}
-      <Note>{t("deleteAll.final")}</Note>
-      <TextField
-        control={form.control}
-        name="word"
-        label={t("deleteAll.label", { word: t("deleteAll.word") })}
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
     </Page>
   );
 }

@@ -31,6 +31,12 @@ export default function SignInScreen({ route }: Props): ReactNode {
     )();
   }
 
+  function switchMode(): void {
+    setMode(isNew ? "existing" : "new");
+    form.clearErrors();
+    request.forgetProblem();
+  }
+
   async function askForCode(purpose: CodePurpose): Promise<void> {
     if (!(await form.trigger("email", { shouldFocus: true }))) return;
     const email = emailSchema.parse(form.getValues("email"));
@@ -83,11 +89,7 @@ export default function SignInScreen({ route }: Props): ReactNode {
       )}
       <View style={styles.switch}>
         <Note>{t(`signIn.${mode}.switchPrompt`)}</Note>
-        <Button
-          kind="quiet"
-          label={t(`signIn.${mode}.switchAction`)}
-          onPress={() => setMode(isNew ? "existing" : "new")}
-        />
+        <Button kind="quiet" label={t(`signIn.${mode}.switchAction`)} onPress={switchMode} />
       </View>
     </AuthPage>
   );

@@ -5,6 +5,7 @@ import { problemOf, type AccountProblem } from "@/src/services/account/phone";
 export type AccountRequest = {
   /** Does nothing while an earlier request is under way. */
   send: (request: () => Promise<void>) => void;
+  forgetProblem: () => void;
   busy: boolean;
   problem: AccountProblem | undefined;
   message: string | undefined;
@@ -29,5 +30,11 @@ export function useAccountRequest(): AccountRequest {
       });
   }
 
-  return { send, busy, problem, message: problem && t(`account.problems.${problem}`) };
+  return {
+    send,
+    forgetProblem: () => setProblem(undefined),
+    busy,
+    problem,
+    message: problem && t(`account.problems.${problem}`),
+  };
 }

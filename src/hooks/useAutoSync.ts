@@ -1,4 +1,5 @@
 import { useEffect } from "react";
+import { AppState } from "react-native";
 import { t } from "@/src/i18n";
 import { recordKinds } from "@/src/records/kinds";
 import { resumeDeletion } from "@/src/services/account/deletion";
@@ -46,6 +47,7 @@ function syncAfterChanges(database: Database, sync: Sync): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   async function sendIfNeeded(): Promise<void> {
+    clearTimeout(timer);
     timer = undefined;
     // What a sync brought in is a change too, but leaves nothing to send.
     const pendingCount = await database.read(countPending).catch(() => undefined);
@@ -56,7 +58,12 @@ function syncAfterChanges(database: Database, sync: Sync): () => void {
     if (!recordKinds.some((kind) => topics.has(kind))) return;
     timer ??= setTimeout(() => void sendIfNeeded(), CHANGE_DELAY_MS);
   });
+  // Most visits end sooner than the delay, and a suspended app runs no timers.
+  const leaving = AppState.addEventListener("change", (state) => {
+    if (state === "background" && timer) void sendIfNeeded();
+  });
   return () => {
+    leaving.remove();
     stopWatching();
     clearTimeout(timer);
   };

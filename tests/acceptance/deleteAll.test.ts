@@ -61,7 +61,7 @@ it.each([
   const app = await launchSignedIn({ seed });
   mishap(app);
   await deleteAllData();
-  expect(screen.getByText(/^Your cloud copy remains/)).toBeVisible();
+  expect(screen.getByText("Your cloud copy remains")).toBeVisible();
   expect(await app.stored("foodEntry")).toHaveLength(1);
 });
 

@@ -123,7 +123,7 @@ describe("with a code", () => {
     const { line } = await launchAtSignIn();
     await askForCode();
     await wait(16_000);
-    expect(screen.getByText(/a new one in 4[45] s/)).toBeVisible();
+    expect(screen.getByText(/ask again in 4[45] s/)).toBeVisible();
     await wait(45_000);
     await tap("Send a new code");
     expect(line.requests).toEqual(["requestCode", "requestCode"]);
@@ -143,6 +143,13 @@ describe("creating an account", () => {
     await launchAtSignIn();
     await signUp("seven77");
     expect(screen.getByText("Use at least 8 characters.")).toBeVisible();
+  });
+
+  it("starts without the refusal of an earlier sign-in", async () => {
+    await launchAtSignIn();
+    await submitCredentials(BOB);
+    await tap("Create an account");
+    expect(screen.queryByRole("alert")).toBeNull();
   });
 
   it("ends by confirming the address", async () => {

@@ -3,7 +3,7 @@ import { saveRecords } from "@/src/storage/records";
 import { launchSignedIn, launchWithCloud, PASSWORD } from "@/tests/support/account";
 import { YESTERDAY } from "@/tests/support/dates";
 import { aDrink, aFood, eat } from "@/tests/support/diary";
-import { fill, openSetting, returnToApp, settle, tap, wait } from "@/tests/support/user";
+import { fill, leaveApp, openSetting, returnToApp, settle, tap, wait } from "@/tests/support/user";
 
 const drinkGlass = () => tap(/^\+ Glass/);
 
@@ -21,6 +21,13 @@ it("syncs 30 s after a change", async () => {
   await wait(29_000);
   expect(app.uploaded("waterEntry")).toHaveLength(0);
   await wait(1000);
+  expect(app.uploaded("waterEntry")).toHaveLength(1);
+});
+
+it("sends a change at once when the person leaves the app", async () => {
+  const app = await launchSignedIn();
+  await drinkGlass();
+  await leaveApp();
   expect(app.uploaded("waterEntry")).toHaveLength(1);
 });
 

@@ -1,4 +1,6 @@
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { space } from "@/constants/theme";
 import FieldError from "@/src/components/form/FieldError";
 import Page from "@/src/components/layout/Page";
 import HeaderRow from "@/src/components/navigation/HeaderRow";
@@ -45,8 +47,14 @@ export default function AuthPage({
       <AppText role="heading" variant="hero">
         {heading}
       </AppText>
-      <AppText color="muted">{lead}</AppText>
+      <AppText color="muted" style={styles.lead}>
+        {lead}
+      </AppText>
       {children}
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  lead: { marginBottom: space.sm },
+});

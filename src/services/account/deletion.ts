@@ -6,17 +6,17 @@ import { erasePhone } from "./session";
 export async function deleteAllData(phone: Phone): Promise<void> {
   const { database } = phone;
   const { session } = await database.read(readSyncState);
-  if (session) {
-    await database.write((tx) => changeSyncState(tx, { deleting: true }));
-    try {
-      await cloudOf(phone).deleteAccount(session.uid);
-    } catch (error) {
-      // Someone who is told that it failed may go on logging. No later launch may erase that.
-      await database.write((tx) => changeSyncState(tx, { deleting: false }));
-      throw error;
-    }
+  if (!session) return erasePhone(phone);
+
+  await database.write((tx) => changeSyncState(tx, { deleting: true }));
+  try {
+    await cloudOf(phone).deleteAccount(session.uid);
+    await erasePhone(phone);
+  } catch (error) {
+    // Someone who is told that it failed may go on logging. No later launch may erase that.
+    await database.write((tx) => changeSyncState(tx, { deleting: false }));
+    throw error;
   }
-  await erasePhone(phone);
 }
 
 /** Finishes a deletion that the app was closed during. */
