@@ -7,7 +7,6 @@ import type { TypedPart } from "@/src/features/foods/typedPart";
 import { useFormats } from "./useFormats";
 
 export type TypedMealRow = ReviewedPart & {
-  key: string;
   query: string;
   leftOut: boolean;
   choices: () => FoodOffer[];
@@ -37,7 +36,6 @@ export function useTypedMeal(
     const changed = changes[key] ?? {};
     return {
       ...reviewPart(part, changed, formats),
-      key,
       query: part.query,
       leftOut: changed.leftOut ?? false,
       choices: () => choicesFor(part, searchPersonal),

@@ -2,8 +2,9 @@ import { ArrowCounterClockwiseIcon } from "phosphor-react-native/src/icons/Arrow
 import { XIcon } from "phosphor-react-native/src/icons/X";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { colors, corners, space } from "@/constants/theme";
+import { space } from "@/constants/theme";
 import AppText from "@/src/components/ui/AppText";
+import Card from "@/src/components/ui/Card";
 import IconButton from "@/src/components/ui/IconButton";
 import type { TypedMealRow } from "@/src/hooks/useTypedMeal";
 import { t } from "@/src/i18n";
@@ -12,12 +13,12 @@ import PartQuantity from "./PartQuantity";
 
 type Props = { row: TypedMealRow };
 
-/** It is redrawn with every letter typed, so it neither fades in nor announces its problem. */
+/** Its problem is not announced, since every half-typed part has one. */
 export default function PartCard({ row }: Props): ReactNode {
   const { food, query, leftOut, problem, change } = row;
   const name = food?.name ?? t("typedMeal.quoted", { query });
   return (
-    <View style={styles.card}>
+    <Card flush>
       <View style={styles.header}>
         <PartFood row={row} name={name} />
         <IconButton
@@ -37,17 +38,11 @@ export default function PartCard({ row }: Props): ReactNode {
           )}
         </View>
       )}
-    </View>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    backgroundColor: colors.card,
-    borderColor: colors.border,
-    borderWidth: 1,
-    borderRadius: corners.card,
-  },
   header: { flexDirection: "row", alignItems: "center", padding: space.xs, paddingLeft: space.md },
   details: { gap: space.sm, paddingHorizontal: space.md, paddingBottom: space.md },
 });

@@ -26,8 +26,8 @@ export default function TypedMealReview({ meal, onLog }: Props): ReactNode {
   return (
     <>
       <LogMealButton parts={meal.rows.filter(({ leftOut }) => !leftOut)} onLog={onLog} />
-      {meal.rows.map((row) => (
-        <PartCard key={row.key} row={row} />
+      {meal.rows.map((row, position) => (
+        <PartCard key={position} row={row} />
       ))}
       <Button
         kind="quiet"
