@@ -2,15 +2,14 @@ import { useEffect, useState } from "react";
 import { planReminders, type ReminderNeeds } from "@/src/features/reminders/planReminders";
 import type { ReminderSettings } from "@/src/records/reminderSettings";
 import { changeReminders, readReminderNeeds, reminderTopics } from "@/src/services/reminders";
-import { useReminderStore, type ReminderProblem } from "@/src/stores/reminderStore";
+import { useReminderStore, type ScheduleStatus } from "@/src/stores/reminderStore";
 import { useToday } from "./useDays";
 import { useOnReturn } from "./useOnReturn";
 import { useRuntime } from "./useRuntime";
 import { useStored } from "./useStored";
 
-export type Reminders = {
+export type Reminders = ScheduleStatus & {
   needs: ReminderNeeds;
-  problem: ReminderProblem | null;
   /** They were asked for, and the phone permits them. */
   on: boolean;
 };
@@ -19,11 +18,11 @@ const MINUTE_MS = 60_000;
 
 export function useReminders(): Reminders | undefined {
   const today = useToday();
-  const problem = useReminderStore((state) => state.problem);
+  const { scheduled, problem } = useReminderStore();
   const needs = useStored(["reminderNeeds", today], reminderTopics, (sql) =>
     readReminderNeeds(sql, today),
   );
-  return needs && { needs, problem, on: needs.settings.enabled && problem !== "denied" };
+  return needs && { needs, scheduled, problem, on: needs.settings.enabled && problem !== "denied" };
 }
 
 export function useChangeReminders(): (changes: Partial<ReminderSettings>) => Promise<void> {

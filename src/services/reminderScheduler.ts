@@ -8,7 +8,6 @@ import {
 import { t } from "@/src/i18n";
 import type { Device } from "@/src/ports/device";
 import type { Reminder } from "@/src/ports/notifications";
-import { reminderSettings } from "@/src/records/reminderSettings";
 import type { Database } from "@/src/storage/database";
 import { useReminderStore } from "@/src/stores/reminderStore";
 import { readReminderNeeds, reminderTopics } from "./reminders";
@@ -26,25 +25,26 @@ export function createReminderScheduler(
 ): ReminderScheduler {
   const mutex = new Mutex();
   /** What the pending reminders were planned from, as JSON. */
-  let appliedNeeds: string | undefined;
+  let applied: string | undefined;
 
-  async function apply(needs: ReminderNeeds): Promise<void> {
-    const { enabled } = needs.settings;
-    const on = enabled && (await notifications.isPermitted());
-    await notifications.schedule(on ? planReminders(needs, clock.now()).map(toReminder) : []);
-    if (!on || needs.silentDay) await notifications.dismissDelivered();
-    useReminderStore.setState({ problem: enabled && !on ? "denied" : null });
+  async function apply(needs: ReminderNeeds | null): Promise<void> {
+    await notifications.schedule(needs ? planReminders(needs, clock.now()).map(toReminder) : []);
+    if (!needs || needs.silentDay) await notifications.dismissDelivered();
+    applied = JSON.stringify(needs);
   }
 
   function update({ always }: { always: boolean }): Promise<void> {
     return mutex.runExclusive(async () => {
       try {
-        const needs = await database.read((sql) => readReminderNeeds(sql, dayOf(clock.now())));
-        if (always || JSON.stringify(needs) !== appliedNeeds) await apply(needs);
-        appliedNeeds = JSON.stringify(needs);
+        const wanted = await database.read((sql) => readReminderNeeds(sql, dayOf(clock.now())));
+        const { enabled } = wanted.settings;
+        const scheduled = enabled && (await notifications.isPermitted());
+        const needs = scheduled ? wanted : null;
+        if (always || JSON.stringify(needs) !== applied) await apply(needs);
+        useReminderStore.setState({ scheduled, problem: enabled && !scheduled ? "denied" : null });
       } catch {
-        appliedNeeds = undefined;
-        useReminderStore.setState({ problem: "failed" });
+        applied = undefined;
+        useReminderStore.setState({ scheduled: false, problem: "failed" });
       }
     });
   }
@@ -52,10 +52,7 @@ export function createReminderScheduler(
   return {
     follow: () =>
       database.onChange((changed) => {
-        if (reminderTopics.some((topic) => changed.has(topic))) {
-          // Asking for permission again ends in saving the same settings.
-          void update({ always: changed.has(reminderSettings.key) });
-        }
+        if (reminderTopics.some((topic) => changed.has(topic))) void update({ always: false });
       }),
     rebuild: () => update({ always: true }),
   };

@@ -1,8 +1,9 @@
 import { create } from "zustand";
 
-/** Why reminders that were asked for are not coming. */
-export type ReminderProblem = "denied" | "failed";
+export type ScheduleStatus = {
+  scheduled: boolean;
+  /** Why reminders that were asked for are not coming. */
+  problem: "denied" | "failed" | null;
+};
 
-export const useReminderStore = create<{ problem: ReminderProblem | null }>(() => ({
-  problem: null,
-}));
+export const useReminderStore = create<ScheduleStatus>(() => ({ scheduled: false, problem: null }));

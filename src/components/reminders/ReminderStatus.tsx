@@ -11,8 +11,8 @@ type Props = { reminders: Reminders; onRetry: () => void };
 /** When the next reminder comes, or why none will. */
 export default function ReminderStatus({ reminders, onRetry }: Props): ReactNode {
   const { links } = useRuntime().device;
-  const { needs, problem, on } = reminders;
-  if (!problem) return on && <NextReminder needs={needs} />;
+  const { needs, scheduled, problem } = reminders;
+  if (!problem) return scheduled && <NextReminder needs={needs} />;
   return (
     <ProblemCard
       title={t(`reminders.${problem}.title`)}

@@ -4,16 +4,15 @@ export const activity = {
     off: "Movement detection is off",
     summary: "Steps today: {{steps}}",
     switch: "Movement detection",
-    switchHint: "Estimates calories burned from your steps",
+    switchHint: "Counts your steps",
     steps: "Steps",
     burned: "Kcal burned",
     addBurned: "Add burned calories",
-    addBurnedHint: "They count toward your budget, from today",
+    addBurnedHint: "They raise your budget",
     noWeight: "The estimate assumes {{weight}} until you add your weight.",
-    waterHint: "Your water goal also rises on days when you walk a lot.",
+    waterHint: "Long walks raise your water goal too.",
     sources: {
-      phone:
-        "Your phone counts all day. Brimful catches up on the last seven days when you open it.",
+      phone: "Your phone counts all day. Brimful catches up on as much as a week.",
       healthConnect:
         "Steps come from Health Connect. If none show, check that your phone or fitness app shares its steps there.",
       live: "On this phone, steps count only while Brimful is open.",

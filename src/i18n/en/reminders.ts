@@ -19,11 +19,10 @@ export const reminders = {
     hoursAndMinutes: "{{hours}} h {{minutes}} min",
     skipIfDone: "Skip if goal reached",
     skipIfDoneHint: "They start again the next day",
-    buttonsHint: "Expand a reminder to add a glass or a bottle straight from it.",
+    buttonsHint: "Expand a reminder to log a drink from it.",
     denied: {
       title: "Notifications are turned off",
-      message:
-        "Allow notifications for Brimful in your phone's settings, and reminders will start.",
+      message: "Allow notifications for Brimful in your phone's settings to get reminders.",
       action: "Open settings",
     },
     failed: {
