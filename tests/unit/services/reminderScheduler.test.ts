@@ -1,12 +1,12 @@
 import { createNotificationsStandIn } from "@/dev/standIns/notifications";
 import { clock } from "@/src/device/clock";
-import { reminderSettings } from "@/src/records/reminderSettings";
 import { changeGoals } from "@/src/services/goals";
 import { changeReminders } from "@/src/services/reminders";
 import { createReminderScheduler } from "@/src/services/reminderScheduler";
 import { recordSteps } from "@/src/services/steps";
 import { saveWeight } from "@/src/services/weights";
 import { putRecords, saveRecords, setDeleted } from "@/src/storage/records";
+import { wipe } from "@/src/storage/wipe";
 import { NOW, TODAY, YESTERDAY } from "@/tests/support/dates";
 import { aDrink, openTestDiary } from "@/tests/support/diary";
 import { DAY_MS, firedOn, HOUR_MS, wholeDay } from "@/tests/support/reminders";
@@ -26,11 +26,10 @@ function firedToday() {
 
 const drink = (fields) => write((tx) => saveRecords(tx, "waterEntry", [aDrink(fields)]));
 
-const wipeSettings = () =>
-  write(async (tx) => {
-    await tx.run("DELETE FROM phone_settings");
-    tx.touch(reminderSettings.key);
-  });
+async function deleteAllData() {
+  await wipe(database);
+  await jest.advanceTimersByTimeAsync(1);
+}
 
 beforeEach(async () => {
   jest.useFakeTimers({ now: NOW });
@@ -75,14 +74,14 @@ it("follows the local clock when rebuilt in another time zone", async () => {
   expect(firedToday()).toEqual(wholeDay);
 });
 
-it("cancels everything when the settings are wiped", async () => {
-  await wipeSettings();
+it("cancels everything when all data is deleted", async () => {
+  await deleteAllData();
   expect(firedToday()).toEqual([]);
 });
 
 it.each([
   ["the goal is reached", () => drink({ ml: 2000 })],
-  ["the settings are wiped", wipeSettings],
+  ["all data is deleted", deleteAllData],
 ])("dismisses a reminder that is showing when %s", async (_, change) => {
   jest.advanceTimersByTime(HOUR_MS);
   expect(notifications.showing.getState()).not.toBeNull();

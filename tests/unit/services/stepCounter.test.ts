@@ -1,9 +1,9 @@
 import { createStepsStandIn } from "@/dev/standIns/steps";
 import { clock } from "@/src/device/clock";
-import { countingSince } from "@/src/records/stepSettings";
 import { createStepCounter } from "@/src/services/stepCounter";
 import { recordSteps, setWantsSteps } from "@/src/services/steps";
 import { saveWeight } from "@/src/services/weights";
+import { wipe } from "@/src/storage/wipe";
 import { NOW, TODAY } from "@/tests/support/dates";
 import { openTestDiary, stored } from "@/tests/support/diary";
 
@@ -68,12 +68,9 @@ describe.each([{ live: false }, { live: true }])("with either source (live: $liv
     expect(await stepsByDay()).toEqual({ [TODAY]: 8000 });
   });
 
-  it("writes nothing once the settings are wiped", async () => {
+  it("writes nothing once all data is deleted", async () => {
     steps.walk(300);
-    await database.write(async (tx) => {
-      await tx.run("DELETE FROM phone_settings");
-      tx.touch(countingSince.key);
-    });
+    await wipe(database);
     await walk(300);
     expect(await stepsByDay()).toEqual({});
   });
