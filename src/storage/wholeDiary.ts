@@ -3,7 +3,7 @@ import type { RecordKind } from "@/src/records/kinds";
 import type { Reader } from "./database";
 import { tables } from "./records";
 
-/** The next records as stored JSON, tombstones included. Cached search hits are not the person's. */
+/** The next records as stored JSON, with tombstones but without cached search hits. */
 export function readBodiesAfter(
   sql: Reader,
   kind: RecordKind,

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
+import { View } from "react-native";
 import Spread from "@/src/components/layout/Spread";
 import AppText from "@/src/components/ui/AppText";
 import Captioned from "@/src/components/ui/Captioned";
 import Card from "@/src/components/ui/Card";
 import { useFormats } from "@/src/hooks/useFormats";
-import { View } from "react-native";
 
 type Props = { caption: string; counts: { label: string; count: number }[] };
 

@@ -53,7 +53,7 @@ export function lacksUnit(cell: string): boolean {
   return FIGURE.exec(cell.toLowerCase())?.[4] === "";
 }
 
-/** What a file's other figures say about one like `1,656`. A mark is empty if they leave it open. */
+/** How to read `1,656`, going by the file's other figures. A mark that stays unclear is empty. */
 export function findSeparators({ rows, delimiter }: Table): Separators {
   const marks = new Set<string | undefined>();
   for (const field of [...nutrientKeys, "weight"] as const) {

@@ -8,7 +8,7 @@ import type { Eaten } from "./foodRows";
 
 export type ImportedEntry = Draft<TotalsEntry>;
 
-/** An id tells a daily summary from the foods and meals that it sums up, so that no day counts twice. */
+/** An id tells a daily summary from the foods that it sums up, so that no day counts twice. */
 export const idPrefixes = { detail: "import-", summary: "summary-" };
 
 export function isSummary({ id }: ImportedEntry): boolean {

@@ -28,7 +28,7 @@ export type DiaryCsv = DiaryEntries & {
 
 const nothing: DiaryCsv = { foodEntries: [], weightEntries: [], skipped: [], questions: [] };
 
-/** Reads an export of MyFitnessPal, Cronometer or Lose It. `answers` settle only what it leaves open. */
+/** Reads a MyFitnessPal, Cronometer or Lose It file. `answers` settle only what it leaves open. */
 export function readDiaryCsv(text: string, answers: Answers = {}): DiaryCsv {
   try {
     const table = readTable(text);
