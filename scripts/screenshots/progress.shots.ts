@@ -4,9 +4,9 @@ async function shootRanges({ page, tap, shootAll }: Tour, name: string): Promise
   await tap("Progress", "tab");
   for (const range of [7, 30, 90]) {
     await tap(`${range} days`, "tab");
-    await shootAll(`${name}-${range}-days`);
     await page.getByText("Your measured burn").hover();
     await page.mouse.wheel(0, -10_000);
+    await shootAll(`${name}-${range}-days`);
   }
 }
 

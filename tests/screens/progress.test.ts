@@ -141,6 +141,14 @@ describe("while another tab is open", () => {
     expect(readProgress).toHaveBeenCalledTimes(1);
   });
 
+  it("does not draw the same charts again", async () => {
+    await openProgress(aDrinkYesterday);
+    const drawn = barsOf("Water");
+    await tap("Water", "tab");
+    await tap("Progress", "tab");
+    expect(barsOf("Water")).toBe(drawn);
+  });
+
   it("misses nothing that is logged", async () => {
     await openProgress(aDrinkYesterday);
     await tap("Water", "tab");

@@ -1,4 +1,4 @@
-import { useWindowDimensions } from "react-native";
+import { PixelRatio, useWindowDimensions } from "react-native";
 import { space } from "@/constants/theme";
 import { formatNumber } from "@/src/features/numbers/formatNumber";
 import { valueAxis } from "@/src/features/progress/axes";
@@ -36,10 +36,8 @@ export function usePlot(dayCount: number, values: Range): Plot {
   const digits = Math.max(4, ...valueLabels.map((label) => label.length));
   const width = screen.width - 2 * SIDE_MARGIN - space.sm - digits * DIGIT_WIDTH * labelScale;
   // Thin bars would come out uneven if they began and ended between pixels.
-  const inWholePixels = (points: number): number =>
-    Math.floor(points * screen.scale) / screen.scale;
-  const dayWidth = inWholePixels(width / dayCount);
-  const barWidth = inWholePixels(dayWidth * BAR_SHARE_OF_DAY);
+  const dayWidth = Math.floor((width / dayCount) * screen.scale) / screen.scale;
+  const barWidth = PixelRatio.roundToNearestPixel(dayWidth * BAR_SHARE_OF_DAY);
   return { min, max, width, height: HEIGHT, dayWidth, barWidth, valueLabels, labelScale };
 }
 
