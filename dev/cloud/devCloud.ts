@@ -23,8 +23,7 @@ const browserSession: SessionStore = {
 };
 
 export function createPhoneCloud(): DevCloud {
-  const host = process.env.EXPO_PUBLIC_EMULATOR_HOST;
-  return { ...createEmulatorCloud(keychainSession(SecureStore), { host }), switches: {} };
+  return { ...createEmulatorCloud(keychainSession(SecureStore)), switches: {} };
 }
 
 /** The emulators, or with `?pretendCloud` a server in the page, which logs its codes. */

@@ -6,18 +6,13 @@ import { connectAuthEmulator } from "firebase/auth";
 import { connectFunctionsEmulator } from "firebase/functions";
 import { demoProject } from "./project";
 
-/** `appName` keeps apart several phones in one process. */
-type Options = { host?: string; appName?: string };
-
-/** The app's own Firebase adapter, pointed at the emulators. */
-export function createEmulatorCloud(
-  session: SessionStore,
-  { host = emulators.auth.host, appName }: Options = {},
-): CloudPort {
+/** The app's own adapter, pointed at the emulators. `appName` keeps phones in one process apart. */
+export function createEmulatorCloud(session: SessionStore, appName?: string): CloudPort {
   return createFirebaseCloud(() => {
     const { auth, functions } = connectFirebase(demoProject, session, appName);
-    connectAuthEmulator(auth, `http://${host}:${emulators.auth.port}`, { disableWarnings: true });
-    connectFunctionsEmulator(functions, host, emulators.functions.port);
+    const authAddress = `http://${emulators.auth.host}:${emulators.auth.port}`;
+    connectAuthEmulator(auth, authAddress, { disableWarnings: true });
+    connectFunctionsEmulator(functions, emulators.functions.host, emulators.functions.port);
     return { auth, functions };
   }, session);
 }

@@ -1,9 +1,12 @@
 import { screen } from "@testing-library/react-native";
+import { reminderSettings } from "@/src/records/reminderSettings";
+import { saveSetting } from "@/src/storage/phoneSettings";
 import { saveRecords } from "@/src/storage/records";
 import { deleteAllData, launchSignedIn } from "@/tests/support/account";
 import { launchApp } from "@/tests/support/app";
 import { aFood, eat, openTestDiary } from "@/tests/support/diary";
-import { openSetting, tap } from "@/tests/support/user";
+import { DAY_MS } from "@/tests/support/reminders";
+import { openSetting, tap, wait } from "@/tests/support/user";
 import { diaryOnDisk, everyRow } from "@/tests/support/wiped";
 
 const seed = (tx) => eat(tx, aFood());
@@ -45,6 +48,19 @@ it("removes cached exports", async () => {
   const clearCache = jest.spyOn(app.device.files, "clearCache");
   await deleteAllData();
   expect(clearCache).toHaveBeenCalled();
+});
+
+it("ends the reminders", async () => {
+  const on = { ...reminderSettings.initial, enabled: true };
+  const app = await launchApp({ seed: (tx) => saveSetting(tx, reminderSettings, on) });
+  const { delivered } = app.device.notifications;
+  await wait(DAY_MS);
+  expect(delivered).toHaveLength(7);
+
+  await deleteAllData();
+  await wait(DAY_MS);
+
+  expect(delivered).toHaveLength(7);
 });
 
 it("deletes nothing without the typed word", async () => {

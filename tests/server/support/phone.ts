@@ -57,7 +57,7 @@ export async function newPhone({
   if (!fresh) await database.write((tx) => setUpDiary(tx, "metric", answers));
 
   const session = keychainSession(secureStoreOver(keychain));
-  const cloud = intercept(createEmulatorCloud(session, { appName: randomUUID() }), (name, send) => {
+  const cloud = intercept(createEmulatorCloud(session, randomUUID()), (name, send) => {
     phone.calls.push(name);
     return phone.network(name, send);
   });
