@@ -1,6 +1,7 @@
 import { array, constantFrom, integer, nat, record, sample } from "fast-check";
 import { activityKey } from "@/src/records/activityDay";
 import { weightKey } from "@/src/records/weightEntry";
+import { recordSteps } from "@/src/services/steps";
 import { readRecordsById, saveRecords, selectRecords } from "@/src/storage/records";
 import { NOW, TODAY, YESTERDAY } from "@/tests/support/dates";
 import { aDrink } from "@/tests/support/diary";
@@ -22,7 +23,7 @@ const edits = {
   changeDrink: (n) => ["waterEntry", aDrink({ id: `shared-${n % 3}`, ml: n })],
   deleteDrink: (n) => ["waterEntry", aDrink({ id: `shared-${n % 3}`, deleted: true })],
   weigh: (n) => ["weightEntry", { ...weightKey(n % 2 ? TODAY : YESTERDAY), kg: n }],
-  walk: (n) => ["activityDay", { ...activityKey(TODAY), steps: n, kcalBurned: 0 }],
+  walk: (n) => ["activityDay", { ...activityKey(TODAY), steps: n }],
 };
 const kinds = ["waterEntry", "weightEntry", "activityDay"];
 
@@ -59,7 +60,8 @@ async function play(seed, phones, passTime) {
   const saved = [];
   const save = (phone, [kind, draft]) =>
     phone.database.write(async (tx) => {
-      await saveRecords(tx, kind, [draft]);
+      if (kind === "activityDay") await recordSteps(tx, [{ day: draft.date, steps: draft.steps }]);
+      else await saveRecords(tx, kind, [draft]);
       saved.push(...(await readRecordsById(tx, kind, [draft.id])).values());
     });
 
