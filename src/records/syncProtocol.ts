@@ -15,7 +15,7 @@ export const syncLimits = {
 
 export type RowKey = { kind: RecordKind; id: string };
 
-/** A record travels as JSON text: a callable would turn `undefined` into null, and fail on NaN. */
+/** A record travels and is stored as JSON text, so no odd value in one can fail a whole call. */
 export type SyncRow = RowKey & { body: string };
 
 export type PushReply = {

@@ -1,4 +1,4 @@
-import { emulators } from "@/firebase.json";
+import { authUrl } from "@/dev/cloud/emulatorCloud";
 import { UNEDITED_STAMP } from "@/src/records/stamps";
 import {
   clearStraySession,
@@ -13,13 +13,16 @@ import { accountWithPhones, newPhone } from "./support/phone";
 import { anAddress, newUser, nextSecond, PASSWORD, serverRecords } from "./support/server";
 
 const realFetch = fetch;
+const stopTime = () => jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask"] });
+
+afterEach(() => jest.useRealTimers());
 
 /** Answers the requests to Firebase Authentication in its place. */
 function replaceAuthServer(answer) {
   return jest
     .spyOn(globalThis, "fetch")
     .mockImplementation((url, ...rest) =>
-      url.includes(`:${emulators.auth.port}/`) ? answer() : realFetch(url, ...rest),
+      url.startsWith(authUrl) ? answer() : realFetch(url, ...rest),
     );
 }
 
@@ -42,13 +45,15 @@ describe("signing in", () => {
 
   it("fails as unreachable without a network", async () => {
     const [user, phone] = [await newUser(), await newPhone()];
+    // Firebase leaves its own timeout running when a request fails.
+    stopTime();
     replaceAuthServer(() => Promise.reject(new TypeError("Network request failed")));
     await expect(phone.signIn(user)).rejects.toThrow("unreachable");
   });
 
   it("gives up after 20 s, and stays signed out when the answer comes later", async () => {
     const [user, phone] = [await newUser(), await newPhone()];
-    jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask"] });
+    stopTime();
     const attempt = phone.signIn(user);
     jest.advanceTimersByTime(20_000);
     jest.useRealTimers();

@@ -1,10 +1,9 @@
 import { initializeApp } from "firebase/app";
 import { initializeAuth, type Auth, type Persistence } from "firebase/auth";
-import { getFunctions, type Functions } from "firebase/functions";
 import type { FirebaseSettings } from "@/src/config/firebase";
 import { FUNCTIONS_REGION } from "@/src/records/syncProtocol";
 
-export type Connection = { auth: Auth; functions: Functions };
+export type Connection = { auth: Auth; functionsUrl: string };
 
 /** Where Firebase keeps its tokens. `clear` empties it without starting Firebase. */
 export type SessionStore = { persistence: Persistence; clear(): Promise<void> };
@@ -18,6 +17,6 @@ export function connectFirebase(
   const app = initializeApp(settings, appName);
   return {
     auth: initializeAuth(app, { persistence }),
-    functions: getFunctions(app, FUNCTIONS_REGION),
+    functionsUrl: `https://${FUNCTIONS_REGION}-${settings.projectId}.cloudfunctions.net`,
   };
 }

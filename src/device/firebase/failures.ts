@@ -1,7 +1,5 @@
 import { FirebaseError } from "firebase/app";
-import { FunctionsError } from "firebase/functions";
 import { CloudError, type CloudProblem } from "@/src/ports/cloud";
-import { refusals } from "@/src/records/syncProtocol";
 
 const problems: Record<string, CloudProblem> = {
   "auth/invalid-credential": "wrongPassword",
@@ -17,14 +15,11 @@ const problems: Record<string, CloudProblem> = {
   "auth/invalid-user-token": "sessionLost",
   "auth/requires-recent-login": "sessionLost",
   "auth/user-token-expired": "sessionLost",
-  "functions/unauthenticated": "sessionLost",
 };
 
-function problemOf(error: unknown): CloudProblem {
+export function problemOf(error: unknown): CloudProblem {
   if (error instanceof CloudError) return error.problem;
-  if (!(error instanceof FirebaseError)) return "unreachable";
-  const details = error instanceof FunctionsError ? error.details : undefined;
-  return refusals.find((reason) => reason === details) ?? problems[error.code] ?? "unreachable";
+  return (error instanceof FirebaseError && problems[error.code]) || "unreachable";
 }
 
 /** Waits a limited time for Firebase, and turns whatever goes wrong into a `CloudError`. */

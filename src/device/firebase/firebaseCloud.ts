@@ -7,12 +7,12 @@ import {
   type User,
   type UserCredential,
 } from "firebase/auth";
-import { httpsCallable } from "firebase/functions";
 import { CloudError, type CloudPort } from "@/src/ports/cloud";
 import { FORMAT_VERSION } from "@/src/records/kinds";
 import type { Account, CodeReply } from "@/src/records/login";
+import { callFunction } from "./callFunction";
 import type { Connection, SessionStore } from "./connection";
-import { answerWithin } from "./failures";
+import { answerWithin, problemOf } from "./failures";
 
 const SIGN_IN_MS = 20_000;
 const SYNC_MS = 60_000;
@@ -24,23 +24,33 @@ export function createFirebaseCloud(connect: () => Connection, session: SessionS
   let latestAttempt: Promise<UserCredential> | undefined;
   const firebase = (): Connection => (connection ??= connect());
 
-  async function call<Reply>(name: string, input: object, timeout: number): Promise<Reply> {
-    const callable = httpsCallable<object, Reply>(firebase().functions, name, { timeout });
-    return (await answerWithin(timeout, callable(input))).data;
-  }
-
-  async function signedInUser(uid: string): Promise<User> {
+  async function currentUser(): Promise<User | null> {
     const { auth } = firebase();
     await auth.authStateReady();
-    // A callable hides a failed refresh and goes without a token, which would read as a lost session.
-    await auth.currentUser?.getIdToken();
-    if (auth.currentUser?.uid !== uid) throw new CloudError("sessionLost");
     return auth.currentUser;
   }
 
+  async function signedInUser(uid: string): Promise<User> {
+    const user = await currentUser();
+    if (user?.uid !== uid) throw new CloudError("sessionLost");
+    return user;
+  }
+
+  /** Goes without a token only if there is no session, never because renewing one failed. */
+  async function callAs<Reply>(user: User | null, name: string, input: object): Promise<Reply> {
+    const token = await user?.getIdToken().catch((error: unknown) => {
+      if (problemOf(error) === "sessionLost") return undefined;
+      throw error;
+    });
+    return callFunction(`${firebase().functionsUrl}/${name}`, input, token);
+  }
+
+  async function call<Reply>(name: string, input: object): Promise<Reply> {
+    return callAs(await currentUser(), name, input);
+  }
+
   async function callSync<Reply>(name: string, uid: string, input: object): Promise<Reply> {
-    await answerWithin(SYNC_MS, signedInUser(uid));
-    return call(name, { ...input, format: FORMAT_VERSION }, SYNC_MS);
+    return callAs(await signedInUser(uid), name, { ...input, format: FORMAT_VERSION });
   }
 
   async function enter(attempt: Promise<UserCredential>): Promise<Account> {
@@ -69,16 +79,17 @@ export function createFirebaseCloud(connect: () => Connection, session: SessionS
       enter(createUserWithEmailAndPassword(firebase().auth, email, password)),
     signIn: (email, password) =>
       enter(signInWithEmailAndPassword(firebase().auth, email, password)),
-    requestCode: (email) => call("requestLoginCode", { email }, SIGN_IN_MS),
+    requestCode: (email) => answerWithin(SIGN_IN_MS, call("requestLoginCode", { email })),
     async signInWithCode(email, code) {
-      const reply = await call<CodeReply>("verifyLoginCode", { email, code }, SIGN_IN_MS);
+      const request = call<CodeReply>("verifyLoginCode", { email, code });
+      const reply = await answerWithin(SIGN_IN_MS, request);
       const account = await enter(signInWithCustomToken(firebase().auth, reply.token));
       return { ...account, passwordRemoved: reply.passwordRemoved };
     },
     setPassword: (uid, password) => answerWithin(SIGN_IN_MS, changePassword(uid, password)),
     signOut: () => (connection ? signOut(connection.auth) : session.clear()),
-    push: (uid, rows) => callSync("syncPush", uid, { rows }),
-    pull: (uid, cursor) => callSync("syncPull", uid, { cursor }),
-    deleteAccount: (uid) => call("deleteAccount", { uid }, DELETE_MS),
+    push: (uid, rows) => answerWithin(SYNC_MS, callSync("syncPush", uid, { rows })),
+    pull: (uid, cursor) => answerWithin(SYNC_MS, callSync("syncPull", uid, { cursor })),
+    deleteAccount: (uid) => answerWithin(DELETE_MS, call("deleteAccount", { uid })),
   };
 }

@@ -1,9 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { setTimeout as sleep } from "node:timers/promises";
 import { getFirestore } from "firebase-admin/firestore";
+import { authUrl, functionsUrl } from "@/dev/cloud/emulatorCloud";
 import { demoProject } from "@/dev/cloud/project";
-import { emulators } from "@/firebase.json";
-import { FUNCTIONS_REGION } from "@/src/records/syncProtocol";
 
 export const PASSWORD = "a test password";
 
@@ -12,8 +11,8 @@ export const anAddress = () => `${randomUUID()}@brimful.example`;
 /** Revocation goes by whole seconds, so it spares a token from the same second. */
 export const nextSecond = () => sleep(1100);
 
-async function post(emulator, path, body, headers) {
-  const response = await fetch(`http://${emulator.host}:${emulator.port}/${path}`, {
+async function post(url, body, headers) {
+  const response = await fetch(url, {
     method: "POST",
     headers: { "Content-Type": "application/json", ...headers },
     body: JSON.stringify(body),
@@ -24,14 +23,13 @@ async function post(emulator, path, body, headers) {
 /** Calls a function without the app's adapter. The answer is `{ result }` or `{ error }`. */
 export function call(name, data, { token, caller = randomUUID() } = {}) {
   const headers = { "X-Forwarded-For": caller, ...(token && { Authorization: `Bearer ${token}` }) };
-  const path = `${demoProject.projectId}/${FUNCTIONS_REGION}/${name}`;
-  return post(emulators.functions, path, { data }, headers);
+  return post(`${functionsUrl}/${name}`, { data }, headers);
 }
 
 export async function newUser() {
   const email = anAddress();
-  const path = `identitytoolkit.googleapis.com/v1/accounts:signUp?key=${demoProject.apiKey}`;
-  const { localId, idToken } = await post(emulators.auth, path, { email, password: PASSWORD });
+  const url = `${authUrl}/identitytoolkit.googleapis.com/v1/accounts:signUp?key=${demoProject.apiKey}`;
+  const { localId, idToken } = await post(url, { email, password: PASSWORD });
   return { email, uid: localId, token: idToken };
 }
 
