@@ -41,7 +41,7 @@ function phone(platform) {
 const unit = {
   ...shared,
   displayName: "unit",
-  testMatch: ["<rootDir>/tests/unit/**/*.test.ts"],
+  testMatch: ["<rootDir>/tests/{unit,crash}/**/*.test.ts"],
   testEnvironment: "<rootDir>/tests/support/environment.js",
   setupFilesAfterEnv: ["<rootDir>/tests/support/setUpNode.ts"],
 };
