@@ -1,4 +1,3 @@
-import "@/tests/support/androidSwitch";
 import { daysIn } from "@/src/features/days/calendar";
 import { launchApp } from "@/tests/support/app";
 import { TODAY } from "@/tests/support/dates";

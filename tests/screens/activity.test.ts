@@ -1,4 +1,3 @@
-import "@/tests/support/androidSwitch";
 import { screen } from "@testing-library/react-native";
 import { saveWeight } from "@/src/services/weights";
 import { launchApp } from "@/tests/support/app";

@@ -1,4 +1,3 @@
-import "@/tests/support/androidSwitch";
 import { screen } from "@testing-library/react-native";
 import { MAX_FILE_BYTES } from "@/src/features/files/refusal";
 import { saveRecords } from "@/src/storage/records";

@@ -1,4 +1,3 @@
-import "@/tests/support/androidSwitch";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { saveRecords } from "@/src/storage/records";
 import { launchApp } from "@/tests/support/app";

@@ -8,7 +8,7 @@ const nameOf = (node) => node.props["aria-label"] ?? node.props.accessibilityLab
 const hostViews = () => screen.UNSAFE_root.findAll((node) => typeof node.type === "string");
 
 /** These have a role of their own on the phone. */
-const nativeControls = ["TextInput", "RCTSwitch", "AndroidSwitch", "RNCSlider"];
+const nativeControls = ["TextInput", "RCTSwitch", "RNCSlider"];
 
 /** The controls on screen that a screen reader could not introduce. */
 export function controlsWithoutRoleOrName() {

@@ -19,6 +19,13 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 70 }),
 }));
 
+// Testing Library knows only iOS's switch, so Android's takes that name and its `value` prop.
+jest.mock("react-native/Libraries/Components/Switch/AndroidSwitchNativeComponent", () => ({
+  __esModule: true,
+  default: ({ on, ...props }) =>
+    jest.requireActual("react").createElement("RCTSwitch", { ...props, value: on }),
+}));
+
 configure({ asyncUtilTimeout: 3000 });
 
 beforeEach(() => {
