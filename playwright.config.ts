@@ -26,6 +26,7 @@ export default defineConfig({
   },
   projects: [
     { name: "journey", testDir: "tests/browser" },
+    { name: "bench", testDir: "bench", testMatch: "*.timing.ts", timeout: 900_000 },
     screenshotsAt(320, 568),
     screenshotsAt(390, 844),
     screenshotsAt(430, 932),

@@ -5,7 +5,7 @@ import { startMailServer } from "./cloud/mailServer";
 import { memorySession } from "./cloud/memorySession";
 import { testLogin } from "./cloud/project";
 
-/** Expo's check for newer packages is the one step that would need the internet. */
+/** `--offline`, so that Expo needs no account and no internet. */
 const expo = { command: "expo start dev --offline --port 8081", env: { EXPO_NO_TELEMETRY: "1" } };
 
 async function offerAccounts({ ready }: Emulators): Promise<void> {

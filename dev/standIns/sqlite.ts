@@ -4,12 +4,14 @@ import { openDatabase } from "@/src/storage/openDatabase";
 import { createSwitch, type StandIn } from "../devSwitch";
 import { writeSampleDiary } from "../sample/writeSampleDiary";
 
+const sampleDays = { sample: 90, sampleWeek: 7, sampleFiveYears: 1826, sampleFiftyYears: 18_262 };
+type SampleName = keyof typeof sampleDays;
+
 export type SqliteStandIn = StandIn<
   SqlitePort,
-  "sample" | "storageFull" | "storageSlow" | "storageBroken"
+  SampleName | "storageFull" | "storageSlow" | "storageBroken"
 >;
 
-const SAMPLE_DAYS = 90;
 const SLOW_WRITE_MS = 800;
 
 /** Real SQLite, which can be made to fail, to dawdle or to open with the sample diary in it. */
@@ -18,7 +20,10 @@ export function createSqliteStandIn({
   clock,
 }: Pick<Device, "sqlite" | "clock">): SqliteStandIn {
   const switches = {
-    sample: createSwitch("Add the sample diary at launch"),
+    sample: createSwitch("Add 90 sample days at the next launch"),
+    sampleWeek: createSwitch("Add a sample week at the next launch"),
+    sampleFiveYears: createSwitch("Add 5 sample years at the next launch"),
+    sampleFiftyYears: createSwitch("Add 50 sample years at the next launch"),
     storageFull: createSwitch("Storage is full"),
     storageSlow: createSwitch("Storage is slow"),
     storageBroken: createSwitch("Storage can't be read"),
@@ -45,12 +50,11 @@ export function createSqliteStandIn({
     switches,
     async open() {
       const connection = await sqlite.open();
-      if (switches.sample.isOn()) {
-        switches.sample.set(false);
-        await writeSampleDiary(
-          await openDatabase({ sqlite: { open: async () => connection }, clock }),
-          SAMPLE_DAYS,
-        );
+      for (const name of Object.keys(sampleDays) as SampleName[]) {
+        if (!switches[name].isOn()) continue;
+        switches[name].set(false);
+        const database = await openDatabase({ sqlite: { open: async () => connection }, clock });
+        await writeSampleDiary(database, sampleDays[name]);
       }
       return withFaults(connection);
     },
