@@ -10,6 +10,7 @@ import Note from "@/src/components/ui/Note";
 import RowContent from "@/src/components/ui/RowContent";
 import RowGroup from "@/src/components/ui/RowGroup";
 import { appVersion, contact } from "@/src/config/app";
+import { OPEN_FOOD_FACTS_SITE } from "@/src/config/sources";
 import { useRuntime } from "@/src/hooks/useRuntime";
 import { t } from "@/src/i18n";
 
@@ -19,7 +20,7 @@ const sections = [
 ] as const;
 
 const credits = [
-  { topic: "openFoodFacts", url: "https://world.openfoodfacts.org" },
+  { topic: "openFoodFacts", url: OPEN_FOOD_FACTS_SITE },
   { topic: "licence", url: "https://opendatacommons.org/licenses/odbl/1-0/" },
   { topic: "usda", url: "https://fdc.nal.usda.gov" },
 ] as const;

@@ -1,4 +1,5 @@
 import { useRef } from "react";
+import { reportFailure } from "./reportFailure";
 
 /** Starts a task unless the last one is still running, so that a double tap does it once. */
 export function useOneAtATime(): (task: () => Promise<unknown>) => void {
@@ -6,8 +7,6 @@ export function useOneAtATime(): (task: () => Promise<unknown>) => void {
   return (task) => {
     if (running.current) return;
     running.current = true;
-    void task().finally(() => {
-      running.current = false;
-    });
+    reportFailure(task().finally(() => (running.current = false)));
   };
 }

@@ -16,18 +16,21 @@ declare module "@tanstack/react-query" {
 
 /**
  * Reads from the diary, and again whenever one of `topics` is written. It is undefined until the
- * first read ends; when `key` changes, the last value stays until the next is there.
+ * first read ends; when `key` changes, the last value stays until the next is there. A `resting`
+ * read follows no writes, and catches up when it wakes.
  */
 export function useStored<Value>(
   key: QueryKey,
   topics: Topic[],
   read: (sql: Reader) => Promise<Value>,
+  { resting = false } = {},
 ): Value | undefined {
   const { database } = useRuntime();
   return useQuery({
     queryKey: key,
     queryFn: () => database.read(read),
     meta: { topics },
+    subscribed: !resting,
     placeholderData: keepPreviousData,
     throwOnError: true,
   }).data;

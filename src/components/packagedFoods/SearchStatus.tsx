@@ -2,10 +2,10 @@ import { GlobeIcon } from "phosphor-react-native/src/icons/Globe";
 import type { ReactNode } from "react";
 import Button from "@/src/components/ui/Button";
 import Note from "@/src/components/ui/Note";
+import ProblemCard from "@/src/components/ui/ProblemCard";
 import type { OnlineSearch } from "@/src/hooks/useOnlineSearch";
 import { t } from "@/src/i18n";
 import BusyLine from "./BusyLine";
-import NoticeCard from "./NoticeCard";
 
 type Props = { status: OnlineSearch["status"]; onSearch: () => void };
 
@@ -30,9 +30,9 @@ export default function SearchStatus({ status, onSearch }: Props): ReactNode {
     case "overBudget":
     case "unreachable":
       return (
-        <NoticeCard title={t(`lookup.${status}.title`)} message={t(`lookup.${status}.message`)}>
+        <ProblemCard title={t(`lookup.${status}.title`)} message={t(`lookup.${status}.message`)}>
           <Button kind="secondary" label={t("actions.retry")} onPress={onSearch} />
-        </NoticeCard>
+        </ProblemCard>
       );
   }
 }

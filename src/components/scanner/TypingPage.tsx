@@ -2,9 +2,9 @@ import type { ReactNode } from "react";
 import type { UseFormReturn } from "react-hook-form";
 import TextField from "@/src/components/form/TextField";
 import Page from "@/src/components/layout/Page";
-import NoticeCard from "@/src/components/packagedFoods/NoticeCard";
 import Button from "@/src/components/ui/Button";
 import Note from "@/src/components/ui/Note";
+import ProblemCard from "@/src/components/ui/ProblemCard";
 import type { TypedBarcode } from "@/src/features/foods/barcode";
 import type { BarcodeLookup } from "@/src/hooks/useBarcodeLookup";
 import { useRuntime } from "@/src/hooks/useRuntime";
@@ -28,7 +28,7 @@ export default function TypingPage({ form, lookup, obstacle, onUseCamera }: Prop
       footer={<Button label={t("scanner.lookUp")} busy={lookup.busy} onPress={submit} />}
     >
       {obstacle && (
-        <NoticeCard
+        <ProblemCard
           title={t(`scanner.${obstacle}.title`)}
           message={t(`scanner.${obstacle}.message`)}
         >
@@ -39,7 +39,7 @@ export default function TypingPage({ form, lookup, obstacle, onUseCamera }: Prop
               onPress={links.openSettings}
             />
           )}
-        </NoticeCard>
+        </ProblemCard>
       )}
       <TextField
         control={form.control}

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { View } from "react-native";
 import { useAnnouncement } from "@/src/hooks/useAnnouncement";
 import AppText from "./AppText";
 import Card from "./Card";
@@ -11,10 +12,12 @@ export default function ProblemCard({ title, message, children }: Props): ReactN
   useAnnouncement(title);
   return (
     <Card>
-      <AppText role="alert" variant="strong">
-        {title}
-      </AppText>
-      <Note>{message}</Note>
+      <View>
+        <AppText role="alert" variant="strong">
+          {title}
+        </AppText>
+        <Note>{message}</Note>
+      </View>
       {children}
     </Card>
   );

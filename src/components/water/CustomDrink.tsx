@@ -1,13 +1,13 @@
-import { useRef, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { Keyboard, StyleSheet } from "react-native";
 import { space } from "@/constants/theme";
 import FigureField from "@/src/components/form/FigureField";
 import Button from "@/src/components/ui/Button";
 import Note from "@/src/components/ui/Note";
 import { drinkForm } from "@/src/features/water/waterForms";
-import { reportFailure } from "@/src/hooks/reportFailure";
 import { useFormats } from "@/src/hooks/useFormats";
 import { useModelForm } from "@/src/hooks/useModelForm";
+import { useOneAtATime } from "@/src/hooks/useOneAtATime";
 import { useLogWater } from "@/src/hooks/useWater";
 import { t } from "@/src/i18n";
 import type { Day } from "@/src/records/fields";
@@ -18,18 +18,14 @@ export default function CustomDrink({ day }: Props): ReactNode {
   const formats = useFormats();
   const logWater = useLogWater(day);
   const form = useModelForm(drinkForm(undefined, formats));
-  const adding = useRef(false);
+  const start = useOneAtATime();
 
-  function add(): void {
-    if (adding.current) return;
-    adding.current = true;
-    const submit = form.handleSubmit(async ({ ml }) => {
-      await logWater("custom", ml);
-      form.reset();
-      Keyboard.dismiss();
-    });
-    reportFailure(submit().finally(() => (adding.current = false)));
-  }
+  const submit = form.handleSubmit(async ({ ml }) => {
+    await logWater("custom", ml);
+    form.reset();
+    Keyboard.dismiss();
+  });
+  const add = (): void => start(submit);
 
   return (
     <FigureField

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { refuse, type FormModel } from "@/src/features/forms/fields";
 import { sum } from "@/src/features/numbers/arithmetic";
+import { toAscii } from "@/src/features/numbers/parseNumber";
 import { t } from "@/src/i18n";
 
 /** One spelling for all forms of a code, so that a UPC-A and its EAN-13 are the same food. */
@@ -35,7 +36,7 @@ export function barcodeKeys(code: string, format?: string): string[] {
 /** Gives a typed barcode's key. `initial` always passes, as shops' own codes can break the rules. */
 export function barcodeField(initial?: string): z.ZodType<string, string> {
   return z.string().transform((text, context) => {
-    const digits = text.normalize("NFKC").replace(/[\s-]/g, "");
+    const digits = toAscii(text).replace(/[\s-]/g, "");
     if (digits === initial) return initial;
     if (!/^(\d{8}|\d{12,14})$/.test(digits)) return refuse(context, t("barcode.wrongLength"));
     if (!checkDigitFits(digits) && !expandUpcE(digits))

@@ -1,3 +1,4 @@
+import { KJ_PER_KCAL } from "@/src/features/foods/labelUnits";
 import { measures } from "@/src/features/numbers/measures";
 import { parseNumber } from "@/src/features/numbers/parseNumber";
 import type { Separators } from "@/src/ports/region";
@@ -11,7 +12,7 @@ type FigureField = NutrientKey | "weight";
 /** `sizes` says how much of the stored unit each of a file's units is. The empty one is unnamed. */
 type Scale = { range: Range; sizes: Record<string, number> };
 
-const KJ = 1 / 4.184;
+const KJ = 1 / KJ_PER_KCAL;
 const LB = measures.lb.size;
 const grams: Scale = { range: limits.entryGrams, sizes: { "": 1, g: 1, mg: 0.001 } };
 

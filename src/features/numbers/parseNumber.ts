@@ -37,7 +37,7 @@ function digitsOf(text: string): string {
 }
 
 /** Arabic, Persian and full-width keypads type digits and marks of their own. */
-function toAscii(text: string): string {
+export function toAscii(text: string): string {
   return text
     .normalize("NFKC")
     .replace(/[٠-٩]/g, (digit) => String("٠١٢٣٤٥٦٧٨٩".indexOf(digit)))

@@ -1,8 +1,8 @@
+import { OPEN_FOOD_FACTS_SITE } from "@/src/config/sources";
 import { fieldsOf, numberOf } from "@/src/features/foods/productFields";
 import { readProduct, type Product, type ProductHit } from "@/src/features/foods/readProduct";
 import { consultProvider, LookupError, type Ask, type LookupDevice } from "./requests";
 
-const SITE = "https://world.openfoodfacts.org";
 const NEWER_SEARCH = "https://search.openfoodfacts.org/search";
 const PAGE_SIZE = "20";
 const TOO_MANY_REQUESTS = 429;
@@ -21,7 +21,7 @@ export function fetchProduct(device: LookupDevice, keys: string[]): Promise<Prod
   const { language } = device.region;
   return consultProvider(device, async (ask) => {
     for (const code of keys) {
-      const { json } = await ask("product", `${SITE}/api/v2/product/${code}.json`, {
+      const { json } = await ask("product", `${OPEN_FOOD_FACTS_SITE}/api/v2/product/${code}.json`, {
         fields: wantedFields(language),
       });
       // Only the body tells an unknown product from a missing page: both can be a 404.
@@ -35,7 +35,7 @@ export function fetchProduct(device: LookupDevice, keys: string[]): Promise<Prod
 export function fetchHits(device: LookupDevice, query: string): Promise<ProductHit[]> {
   const { language } = device.region;
   return consultProvider(device, async (ask) => {
-    const { status, json } = await ask("search", `${SITE}/cgi/search.pl`, {
+    const { status, json } = await ask("search", `${OPEN_FOOD_FACTS_SITE}/cgi/search.pl`, {
       search_terms: query,
       search_simple: "1",
       json: "1",
