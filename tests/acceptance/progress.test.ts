@@ -1,5 +1,5 @@
 import { launchApp } from "@/tests/support/app";
-import { barsOf, valuesOf } from "@/tests/support/charts";
+import { heightsOf } from "@/tests/support/charts";
 import { aFood, eat } from "@/tests/support/diary";
 import { daysAgo } from "@/tests/support/progress";
 import { tap } from "@/tests/support/user";
@@ -19,5 +19,5 @@ it("check 10: seven days of logs give seven calorie bars that match the daily to
   await tap("Progress", "tab");
   await tap("7 days", "tab");
 
-  expect(valuesOf(barsOf("Calories").data)).toEqual([1700, 2000, 1550, 2120, 1900, 1810, 700]);
+  expect(heightsOf("Calories")).toEqual([1700, 2000, 1550, 2120, 1900, 1810, 700]);
 });

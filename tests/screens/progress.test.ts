@@ -1,9 +1,10 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, within } from "@testing-library/react-native";
+import DayBars from "@/src/components/progress/DayBars";
 import { changeGoals } from "@/src/services/goals";
 import * as progressService from "@/src/services/progress";
 import { saveRecords } from "@/src/storage/records";
 import { launchApp } from "@/tests/support/app";
-import { barsOf, chart, linesOf, touchBar, valuesOf } from "@/tests/support/charts";
+import { barsOf, chart, linesOf, touchBar, heightsOf, stacksOf } from "@/tests/support/charts";
 import { YESTERDAY } from "@/tests/support/dates";
 import { aDrink, usRegion } from "@/tests/support/diary";
 import { eatDaily, weighDaily } from "@/tests/support/progress";
@@ -27,7 +28,9 @@ it("says on each empty chart how to get one", async () => {
 it.each([7, 30, 90])("gives each of %i days its place", async (range) => {
   await openProgress(twoDaysOfFood);
   await tap(`${range} days`, "tab");
-  expect(barsOf("Calories").data).toHaveLength(range);
+  expect(within(chart("Calories")).UNSAFE_getByType(DayBars).props.series[0].values).toHaveLength(
+    range,
+  );
 });
 
 it("averages 30 g of fat, a day with 0 g and an unlogged day as 15 g", async () => {
@@ -37,7 +40,7 @@ it("averages 30 g of fat, a day with 0 g and an unlogged day as 15 g", async () 
 
 it("stacks a day's macros", async () => {
   await openProgress(twoDaysOfFood);
-  expect(valuesOf(barsOf("Macros").stackData[5].stacks)).toEqual([90, 250, 70]);
+  expect(stacksOf("Macros")[5]).toEqual([90, 250, 70]);
 });
 
 it("marks a macro total that an entry has no figure for", async () => {
@@ -50,7 +53,7 @@ it("marks a macro total that an entry has no figure for", async () => {
 
 it("draws water in fluid ounces for someone who uses them", async () => {
   await openProgress(aDrinkYesterday, { region: usRegion });
-  expect(barsOf("Water").data[5].value).toBe(16.9);
+  expect(heightsOf("Water")[5]).toBe(16.9);
 });
 
 it("draws weight in pounds for someone who uses them", async () => {
@@ -154,6 +157,6 @@ describe("while another tab is open", () => {
     await tap("Water", "tab");
     await tap("+ Glass");
     await tap("Progress", "tab");
-    expect(valuesOf(barsOf("Water").data).slice(-2)).toEqual([500, 250]);
+    expect(heightsOf("Water").slice(-2)).toEqual([500, 250]);
   });
 });

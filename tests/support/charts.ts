@@ -12,7 +12,9 @@ export const chart = (title) =>
 export const barsOf = (title) => within(chart(title)).UNSAFE_getByType(BarChart).props;
 export const linesOf = (title) => within(chart(title)).UNSAFE_getByType(LineChart).props;
 
-export const valuesOf = (items) => items.map(({ value }) => value);
+export const stacksOf = (title) =>
+  barsOf(title).stackData.map(({ stacks }) => stacks.map(({ value }) => value));
+export const heightsOf = (title) => stacksOf(title).flat();
 
 export async function touchBar(title, index) {
   const { barWidth, spacing } = barsOf(title);

@@ -1,5 +1,4 @@
 import type { ReactNode } from "react";
-import { colors } from "@/constants/theme";
 import { toShown } from "@/src/features/numbers/measures";
 import type { ProgressDay } from "@/src/features/progress/progressDays";
 import { describeBars, measureOf, nameOf } from "@/src/features/progress/summaries";
@@ -54,10 +53,7 @@ export default function GoalChart({ of: key, days, onOpen }: Props): ReactNode {
       onOpen={onOpen}
     >
       <GoalColumns plot={plot} goals={goals}>
-        <DayBars
-          plot={plot}
-          data={heights.map((value) => ({ value, frontColor: colors[color] }))}
-        />
+        <DayBars plot={plot} series={[{ color, values: heights }]} />
       </GoalColumns>
     </ChartCard>
   );

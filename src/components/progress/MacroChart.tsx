@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { colors, macroColors } from "@/constants/theme";
+import { macroColors } from "@/constants/theme";
 import { sum } from "@/src/features/numbers/arithmetic";
 import type { ProgressDay } from "@/src/features/progress/progressDays";
 import { describeBars, measureOf, nameOf } from "@/src/features/progress/summaries";
@@ -43,11 +43,9 @@ export default function MacroChart({ days, onOpen }: Props): ReactNode {
     >
       <DayBars
         plot={plot}
-        stackData={days.map((day) => ({
-          stacks: macroKeys.map((key) => ({
-            value: day[key] ?? 0,
-            color: colors[macroColors[key]],
-          })),
+        series={macroKeys.map((key) => ({
+          color: macroColors[key],
+          values: days.map((day) => day[key] ?? 0),
         }))}
       />
     </ChartCard>

@@ -35,8 +35,7 @@ export function usePlot(dayCount: number, values: Range): Plot {
   // Room for four digits at least, so that the days of one chart line up with the next one's.
   const digits = Math.max(4, ...valueLabels.map((label) => label.length));
   const width = screen.width - 2 * SIDE_MARGIN - space.sm - digits * DIGIT_WIDTH * labelScale;
-  // Thin bars would come out uneven if they began and ended between pixels.
-  const dayWidth = Math.floor((width / dayCount) * screen.scale) / screen.scale;
+  const dayWidth = width / dayCount;
   const barWidth = PixelRatio.roundToNearestPixel(dayWidth * BAR_SHARE_OF_DAY);
   return { min, max, width, height: HEIGHT, dayWidth, barWidth, valueLabels, labelScale };
 }
