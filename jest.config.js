@@ -46,4 +46,8 @@ const unit = {
   setupFilesAfterEnv: ["<rootDir>/tests/support/setUpNode.ts"],
 };
 
-module.exports = { testTimeout: 120_000, projects: [unit, phone("ios"), phone("android")] };
+module.exports = {
+  maxWorkers: "100%",
+  testTimeout: 120_000,
+  projects: [unit, phone("ios"), phone("android")],
+};

@@ -10,6 +10,7 @@ jest.mock("expo-sqlite", () => ({
   openDatabaseAsync: jest.requireActual("@/tests/support/nodeSqlite").memorySqlite().open,
 }));
 jest.mock("expo-crypto", () => jest.requireActual("node:crypto"));
+jest.mock("@react-native-community/datetimepicker", () => ({}));
 jest.mock("expo-sensors", () => ({}));
 jest.mock("react-native-health-connect", () => ({}));
 jest.mock("expo-network", () => ({ addNetworkStateListener: () => ({ remove() {} }) }));

@@ -26,6 +26,9 @@ jest.mock("react-native/Libraries/Components/Switch/AndroidSwitchNativeComponent
     jest.requireActual("react").createElement("RCTSwitch", { ...props, value: on }),
 }));
 
+// React records a stack for every element that it makes, and Jest's 100 frames make that slow.
+Error.stackTraceLimit = 12;
+
 configure({ asyncUtilTimeout: 3000 });
 
 beforeEach(() => {
