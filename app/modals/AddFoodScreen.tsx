@@ -54,7 +54,11 @@ export default function AddFoodScreen({ route }: Props): ReactNode {
   if (typedMeal) {
     return (
       <Page header={header}>
-        <TypedMealReview meal={typedMeal} onLog={(parts) => finish(() => logMeal(parts))} />
+        <TypedMealReview
+          meal={typedMeal}
+          asIngredient={slot.asIngredient}
+          onLog={(parts) => finish(() => logMeal(parts))}
+        />
       </Page>
     );
   }

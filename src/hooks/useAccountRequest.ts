@@ -1,6 +1,7 @@
-import { useRef, useState } from "react";
+import { useState } from "react";
 import { t } from "@/src/i18n";
 import { problemOf, type AccountProblem } from "@/src/services/account/phone";
+import { useOneAtATime } from "./useOneAtATime";
 
 export type AccountRequest = {
   /** Does nothing while an earlier request is under way. */
@@ -13,21 +14,17 @@ export type AccountRequest = {
 
 /** A request that the person waits for, and why the last one failed. */
 export function useAccountRequest(): AccountRequest {
-  const underWay = useRef(false);
+  const start = useOneAtATime();
   const [busy, setBusy] = useState(false);
   const [problem, setProblem] = useState<AccountProblem>();
 
   function send(request: () => Promise<void>): void {
-    if (underWay.current) return;
-    underWay.current = true;
-    setBusy(true);
-    setProblem(undefined);
-    void request()
-      .catch((error) => setProblem(problemOf(error)))
-      .then(() => {
-        underWay.current = false;
-        setBusy(false);
-      });
+    start(async () => {
+      setBusy(true);
+      setProblem(undefined);
+      await request().catch((error) => setProblem(problemOf(error)));
+      setBusy(false);
+    });
   }
 
   return {

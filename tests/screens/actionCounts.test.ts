@@ -1,7 +1,9 @@
+import { sampleCodes } from "@/dev/sample/products";
 import { saveRecords } from "@/src/storage/records";
 import { launchApp } from "@/tests/support/app";
 import { TODAY, YESTERDAY } from "@/tests/support/dates";
 import { aFood, eat } from "@/tests/support/diary";
+import { scan } from "@/tests/support/scanner";
 import { fill, tap } from "@/tests/support/user";
 
 // Each test starts at launch. A tap is one action, and so is filling one field.
@@ -41,6 +43,13 @@ it("logs three searched foods in 7 actions", async () => {
   await fill("Search foods", "latte");
   await tap("Log Latte");
   expect(await loggedToday(app)).toEqual(["Porridge", "Berries", "Latte"]);
+});
+
+it("logs a barcode in 2 actions", async () => {
+  const app = await launchApp();
+  await scan(app, sampleCodes.known);
+  await tap("Save");
+  expect(await loggedToday(app)).toEqual(["Jumbo oat flakes"]);
 });
 
 it("logs quick calories in 3 actions", async () => {

@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { saveRecords } from "@/src/storage/records";
 import { launchApp } from "@/tests/support/app";
+import { heightsOf } from "@/tests/support/charts";
 import { aFood } from "@/tests/support/diary";
 import { fill, tap, toggle } from "@/tests/support/user";
 
@@ -44,4 +45,9 @@ it("can be turned off for one entry", async () => {
   await toggle("Count toward water");
   await tap("Save");
   expect(screen.getByText("0 / 2000 ml (0%)")).toBeVisible();
+});
+
+it("is part of the water chart", async () => {
+  await tap("Progress", "tab");
+  expect(heightsOf("Water").at(-1)).toBe(300);
 });

@@ -101,3 +101,11 @@ it("saves a logged meal, quick add and all, as a recipe with the same calories",
 
   expect(screen.getByText("2000 kcal so far")).toBeVisible();
 });
+
+it("takes several ingredients typed in one line", async () => {
+  await startStew();
+  await tap("Add ingredient");
+  await fill("Search foods", "2 eggs and 200ml milk");
+  await tap("Add 2 ingredients · 269 kcal");
+  expect(screen.getByText("1469 kcal")).toBeVisible();
+});

@@ -1,8 +1,10 @@
+import { recordKinds } from "@/src/records/kinds";
 import { maxLength } from "@/src/records/limits";
 import { syncLimits } from "@/src/records/syncProtocol";
 import { weightKey } from "@/src/records/weightEntry";
 import { changeProfile } from "@/src/services/profile";
 import { putRecords, setDeleted } from "@/src/storage/records";
+import { formatOneExport } from "@/tests/support/dataFiles";
 import { NOW, TODAY } from "@/tests/support/dates";
 import { aDrink, aFood, aTotalsEntry, eat } from "@/tests/support/diary";
 import {
@@ -51,6 +53,17 @@ it("delivers a weight that was logged offline, before the other phone's last syn
   await syncInTurn(b, a, b);
   expect(await b.stored("weightEntry")).toMatchObject([{ kg: 70 }]);
   expect(await a.stored("foodEntry")).toMatchObject([{ meal: "breakfast" }]);
+});
+
+it("carries every kind of record whole, recipes and stars among them", async () => {
+  const [, a, b] = await accountWithPhones({}, {});
+  const { records } = JSON.parse(formatOneExport);
+  for (const kind of recordKinds) await a.save(kind, ...records[kind]);
+
+  await syncInTurn(a, b);
+
+  for (const kind of recordKinds)
+    expect(byId(await b.stored(kind))).toEqual(byId(await a.stored(kind)));
 });
 
 it("carries a deletion to the other phone", async () => {

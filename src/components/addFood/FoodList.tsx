@@ -1,6 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { space } from "@/constants/theme";
 import type { FoodOffer } from "@/src/features/foods/foodOffer";
 import FoodRow from "./FoodRow";
@@ -23,6 +24,7 @@ export default function FoodList({
   whenEmpty,
   children,
 }: Props): ReactNode {
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   return (
     <FlashList
       data={offers}
@@ -34,14 +36,13 @@ export default function FoodList({
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={styles.list}
+      // The end of the list can be scrolled clear of the keyboard, and of a toast above that.
+      contentContainerStyle={{ paddingHorizontal: space.lg, paddingBottom: keyboardHeight + 72 }}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  // The last row can be scrolled clear of a toast.
-  list: { paddingHorizontal: space.lg, paddingBottom: 72 },
   above: { marginBottom: space.md },
   footer: { gap: space.sm },
 });

@@ -11,10 +11,14 @@ import { measures } from "@/src/features/numbers/measures";
 import { useFormats } from "@/src/hooks/useFormats";
 import { t } from "@/src/i18n";
 
-type Props = { parts: ReviewedPart[]; onLog: (offers: FoodOffer[]) => void };
+type Props = {
+  parts: ReviewedPart[];
+  asIngredient?: boolean;
+  onLog: (offers: FoodOffer[]) => void;
+};
 
 /** Waits until every part is settled, so that none is dropped unseen. */
-export default function LogMealButton({ parts, onLog }: Props): ReactNode {
+export default function LogMealButton({ parts, asIngredient, onLog }: Props): ReactNode {
   const formats = useFormats();
   const offers = parts.flatMap(({ offer }) => offer ?? []);
   const unsettled = parts.length - offers.length;
@@ -35,7 +39,7 @@ export default function LogMealButton({ parts, onLog }: Props): ReactNode {
   const kcal = formats.amount(total, measures.kcal);
   return (
     <Button
-      label={t("typedMeal.log", { count: offers.length, kcal })}
+      label={t(asIngredient ? "typedMeal.add" : "typedMeal.log", { count: offers.length, kcal })}
       onPress={() => onLog(offers)}
     />
   );

@@ -10,10 +10,10 @@ import { t } from "@/src/i18n";
 import LogMealButton from "./LogMealButton";
 import PartCard from "./PartCard";
 
-type Props = { meal: TypedMeal; onLog: (offers: FoodOffer[]) => void };
+type Props = { meal: TypedMeal; asIngredient?: boolean; onLog: (offers: FoodOffer[]) => void };
 
 /** The button comes first, where the keyboard cannot cover it. */
-export default function TypedMealReview({ meal, onLog }: Props): ReactNode {
+export default function TypedMealReview({ meal, ...button }: Props): ReactNode {
   if (meal.kind === "tooLong") {
     return (
       <EmptyState
@@ -25,7 +25,7 @@ export default function TypedMealReview({ meal, onLog }: Props): ReactNode {
   }
   return (
     <>
-      <LogMealButton parts={meal.rows.filter(({ leftOut }) => !leftOut)} onLog={onLog} />
+      <LogMealButton parts={meal.rows.filter(({ leftOut }) => !leftOut)} {...button} />
       {meal.rows.map((row, position) => (
         <PartCard key={position} row={row} />
       ))}

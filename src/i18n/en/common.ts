@@ -12,7 +12,6 @@ export const common = {
     skip: "Skip",
     undo: "Undo",
   },
-  loading: "Loading",
   tabs: { today: "Today", water: "Water", progress: "Progress", settings: "Settings" },
   days: {
     today: "Today",

@@ -142,7 +142,7 @@ export const data = {
     },
     account: {
       title: "Your account, if you make one",
-      text: "Your e-mail address and diary go to the publisher's Firebase project, which Google hosts. Login codes come by e-mail. Signed out, none of this is sent.",
+      text: "Your e-mail address and diary go to the publisher's Firebase project, which Google hosts. Entries that you delete stay there until you delete all data. Login codes come by e-mail. Signed out, none of this is sent.",
     },
     backups: {
       title: "Your phone's backups",

@@ -7,6 +7,8 @@ export const everydayFoods = {
   typedMeal: {
     log_one: "Log {{count}} food · {{kcal}}",
     log_other: "Log {{count}} foods · {{kcal}}",
+    add_one: "Add {{count}} ingredient · {{kcal}}",
+    add_other: "Add {{count}} ingredients · {{kcal}}",
     unsettled_one: "Check {{count}} food below",
     unsettled_other: "Check {{count}} foods below",
     searchInstead: "Search for this as one food",

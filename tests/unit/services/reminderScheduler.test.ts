@@ -1,5 +1,6 @@
 import { createNotificationsStandIn } from "@/dev/standIns/notifications";
 import { clock } from "@/src/device/clock";
+import { chooseForFood } from "@/src/services/foodChoices";
 import { changeGoals } from "@/src/services/goals";
 import { changeReminders } from "@/src/services/reminders";
 import { createReminderScheduler } from "@/src/services/reminderScheduler";
@@ -8,7 +9,7 @@ import { saveWeight } from "@/src/services/weights";
 import { putRecords, saveRecords, setDeleted } from "@/src/storage/records";
 import { wipe } from "@/src/storage/wipe";
 import { NOW, TODAY, YESTERDAY } from "@/tests/support/dates";
-import { aDrink, openTestDiary } from "@/tests/support/diary";
+import { aDrink, aFood, eat, openTestDiary } from "@/tests/support/diary";
 import { DAY_MS, firedOn, HOUR_MS, wholeDay } from "@/tests/support/reminders";
 
 const restOfToday = ["13:00", "15:00", "17:00", "19:00", "21:00"];
@@ -44,6 +45,13 @@ beforeEach(async () => {
 it("falls silent when another phone's drink reaches the goal", async () => {
   const synced = aDrink({ ml: 2000, deleted: false, updatedAt: NOW.toISOString() });
   await write((tx) => putRecords(tx, "waterEntry", [synced], { pending: false }));
+  expect(firedToday()).toEqual([]);
+});
+
+it("falls silent when a food that counts as water reaches the goal", async () => {
+  const tea = aFood({ baseUnit: "ml" });
+  await write((tx) => chooseForFood(tx, tea, "countsAsWater", true));
+  await write((tx) => eat(tx, tea, { amount: 2000 }));
   expect(firedToday()).toEqual([]);
 });
 
