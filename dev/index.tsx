@@ -1,11 +1,11 @@
 import { createPhone } from "@/src/device/phone";
 import { registerRootComponent } from "expo";
 import { Platform } from "react-native";
+import { keepThumbColor, treatMouseAsFinger } from "./browserQuirks";
 import { createBrowserCloud, createPhoneCloud } from "./cloud/devCloud";
 import DevApp from "./DevApp";
 import { createStandIns, switchesOf } from "./standIns";
 import { createSqliteStandIn } from "./standIns/sqlite";
-import { treatMouseAsFinger } from "./treatMouseAsFinger";
 
 const phone = createPhone();
 const inBrowser = Platform.OS === "web";
@@ -20,6 +20,7 @@ if (inBrowser) {
   // An address such as /?sample&storageFull starts with those switches on.
   new URLSearchParams(location.search).forEach((_, name) => switches[name]?.set(true));
   treatMouseAsFinger();
+  keepThumbColor();
 }
 
 const device = { ...phone, ...handedIn, cloud };

@@ -51,7 +51,7 @@ export default function SettingsScreen(): ReactNode {
         />
       </RowGroup>
       <RowGroup caption={t("settings.water")}>
-        <ContainersRow onOpen={(containers) => navigation.navigate("Containers", { containers })} />
+        <ContainersRow />
         <RemindersRow />
         <ActivityRow />
       </RowGroup>

@@ -14,6 +14,7 @@ import { useSelectedDay, useToday } from "@/src/hooks/useDays";
 import { useFoodEntries, useLastMeals, useWeekProgress } from "@/src/hooks/useDiary";
 import { useDayPlan } from "@/src/hooks/useGoals";
 import { useRuntime } from "@/src/hooks/useRuntime";
+import { useContainers, useWaterProgress } from "@/src/hooks/useWater";
 import { meals } from "@/src/records/foodEntry";
 
 export default function TodayScreen(): ReactNode {
@@ -24,6 +25,8 @@ export default function TodayScreen(): ReactNode {
   const plan = useDayPlan(day);
   const entries = useFoodEntries(day);
   const lastMeals = useLastMeals(day);
+  const water = useWaterProgress(day);
+  const containers = useContainers();
   const { clock } = useRuntime().device;
 
   const logWith = (screen: "AddFood" | "Scanner" | "QuickAdd") => () =>
@@ -40,7 +43,8 @@ export default function TodayScreen(): ReactNode {
         />
       }
     >
-      {week && plan && entries && lastMeals && (
+      {/* All at once, so that nothing moves under a finger that is already on its way. */}
+      {week && plan && entries && lastMeals && water && containers && (
         <>
           <WeekStrip week={week} selected={day} today={today} onSelect={selectDay} />
           <CalorieCard
@@ -50,6 +54,8 @@ export default function TodayScreen(): ReactNode {
           />
           <WaterCard
             day={day}
+            water={water}
+            containers={containers}
             onOpen={() =>
               navigation.navigate("Tabs", {
                 screen: "Water",

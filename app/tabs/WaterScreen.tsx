@@ -16,7 +16,7 @@ import type { Drink } from "@/src/features/water/drinks";
 import { reportFailure } from "@/src/hooks/reportFailure";
 import { useToday } from "@/src/hooks/useDays";
 import { useRecordActions } from "@/src/hooks/useRecordActions";
-import { useDrinks, useWaterProgress } from "@/src/hooks/useWater";
+import { useContainers, useDrinks, useWaterProgress } from "@/src/hooks/useWater";
 import { t } from "@/src/i18n";
 import type { Day } from "@/src/records/fields";
 
@@ -28,6 +28,7 @@ export default function WaterScreen({ route }: Props): ReactNode {
   const today = useToday();
   const day = route.params?.day ?? today;
   const water = useWaterProgress(day);
+  const containers = useContainers();
   const drinks = useDrinks(day);
   const actions = {
     waterEntry: useRecordActions("waterEntry"),
@@ -41,11 +42,11 @@ export default function WaterScreen({ route }: Props): ReactNode {
 
   return (
     <Page header={<TabHeader title={t("water.title")} detail={nameDay(day, today)} />}>
-      {water && drinks && (
+      {water && containers && drinks && (
         <>
           <WaterGlobe water={water} />
           <WaterGoalParts day={day} />
-          <WaterButtons day={day} />
+          <WaterButtons day={day} containers={containers} />
           <CustomDrink day={day} />
           <DrinkList
             drinks={drinks}
@@ -55,9 +56,7 @@ export default function WaterScreen({ route }: Props): ReactNode {
             }
           />
           <RowGroup caption={t("water.settings")}>
-            <ContainersRow
-              onOpen={(containers) => navigation.navigate("Containers", { containers })}
-            />
+            <ContainersRow />
             <RemindersRow />
             <ActivityRow />
           </RowGroup>

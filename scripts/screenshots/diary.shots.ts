@@ -51,3 +51,19 @@ tour("settings", "sample", async ({ tap, type, shootAll }) => {
   await type("Calorie target", "1800");
   await shootAll("settings-goals");
 });
+
+tour("the largest figures", "", async ({ tap, type, shoot, shootAll }) => {
+  await tap("Skip setup");
+  await tap("Quick add");
+  await type("Calories", "45000");
+  await type("Name", "Donaudampfschifffahrtsgesellschaftskapitänsgeburtstagstorte");
+  for (const macro of ["Protein", "Carbs", "Fat"]) await type(macro, "4999.9");
+  await tap("Save");
+  await tap("Dismiss");
+  await shootAll("largest-today");
+  await tap(/^Nutrition breakdown/);
+  await shoot("largest-breakdown");
+  await tap("Back");
+  await tap("Progress", "tab");
+  await shoot("largest-progress");
+});

@@ -19,6 +19,7 @@ tour("onboarding", "", async ({ page, tap, type, shoot, shootAll }) => {
   await tap("Next");
   await shootAll("onboarding-4-targets");
   await tap("Start my diary");
+  await page.getByText("+ Glass").waitFor();
   await shootAll("onboarding-5-first-day");
   await tap("Water", "tab");
   await shoot("onboarding-6-first-water");

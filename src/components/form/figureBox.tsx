@@ -18,6 +18,6 @@ export function figureBox(unit?: string): TextBoxProps {
 }
 
 const styles = StyleSheet.create({
-  figure: { fontFamily: fonts.mono },
+  figure: { minWidth: "30%", fontFamily: fonts.mono },
   unit: { maxWidth: "50%" },
 });

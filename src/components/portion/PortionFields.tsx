@@ -1,6 +1,8 @@
 import { useState, type ReactNode } from "react";
 import { useWatch, type UseFormReturn } from "react-hook-form";
+import { figureBox } from "@/src/components/form/figureBox";
 import FigureField from "@/src/components/form/FigureField";
+import AppText from "@/src/components/ui/AppText";
 import Chips from "@/src/components/ui/Chips";
 import { nutrientsOf } from "@/src/features/diary/entries";
 import {
@@ -10,6 +12,7 @@ import {
 } from "@/src/features/diary/portionForm";
 import { describeUnit, offeredUnits, usualQuantity } from "@/src/features/diary/quantities";
 import { figureOr } from "@/src/features/forms/readFigure";
+import { measures } from "@/src/features/numbers/measures";
 import { useFormats } from "@/src/hooks/useFormats";
 import { t } from "@/src/i18n";
 import type { FoodSnapshot } from "@/src/records/food";
@@ -30,6 +33,7 @@ export default function PortionFields({ food, form, onSubmit, children }: Props)
   const [typedAmount, unit] = useWatch({ control, name: ["amount", "unit"] });
   const [amountIsOwn, setAmountIsOwn] = useState(false);
   const amount = figureOr(undefined, typedAmount, amountRule(food, unit), formats);
+  const nutrients = amount === undefined ? undefined : nutrientsOf(food, { amount, unit });
   const units = offeredUnits(food, formats.units, unit);
 
   function typeAmount(text: string): void {
@@ -53,7 +57,20 @@ export default function PortionFields({ food, form, onSubmit, children }: Props)
         control={control}
         name="amount"
         label={t("portion.amount")}
-        unit={unit}
+        after={
+          <>
+            {figureBox(unit).after}
+            {/* The keyboard covers the tiles below, so the calories show here too. */}
+            {nutrients && (
+              <AppText
+                variant="amount"
+                color="accent"
+                maxFontSizeMultiplier={1.2}
+                aria-hidden
+              >{`= ${formats.amount(nutrients.kcal, measures.kcal)}`}</AppText>
+            )}
+          </>
+        }
         autoFocus
         onChangeText={typeAmount}
         onSubmitEditing={onSubmit}
@@ -68,9 +85,7 @@ export default function PortionFields({ food, form, onSubmit, children }: Props)
         />
       )}
       {children}
-      <NutrientTiles
-        nutrients={amount === undefined ? undefined : nutrientsOf(food, { amount, unit })}
-      />
+      <NutrientTiles nutrients={nutrients} />
     </>
   );
 }

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
 import { Path, Svg } from "react-native-svg";
 import { colors, type ColorName } from "@/constants/theme";
 import { sum } from "@/src/features/numbers/arithmetic";
@@ -19,7 +20,7 @@ export default function ThinBars({ plot, series }: Props): ReactNode {
   }
 
   return (
-    <Svg width={width} height={height}>
+    <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
       {series.map(({ color, values }, level) => (
         <Path
           key={color}

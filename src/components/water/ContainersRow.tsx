@@ -1,15 +1,13 @@
+import { useNavigation } from "@react-navigation/native";
 import { PintGlassIcon } from "phosphor-react-native/src/icons/PintGlass";
 import type { ReactNode } from "react";
 import LinkRow from "@/src/components/ui/LinkRow";
 import { useFormats } from "@/src/hooks/useFormats";
 import { useContainers } from "@/src/hooks/useWater";
 import { t } from "@/src/i18n";
-import type { Containers } from "@/src/records/containers";
-import type { Draft } from "@/src/records/fields";
 
-type Props = { onOpen: (containers: Draft<Containers>) => void };
-
-export default function ContainersRow({ onOpen }: Props): ReactNode {
+export default function ContainersRow(): ReactNode {
+  const navigation = useNavigation();
   const { amount, volume } = useFormats();
   const containers = useContainers();
   if (!containers) return null;
@@ -22,7 +20,7 @@ export default function ContainersRow({ onOpen }: Props): ReactNode {
       icon={PintGlassIcon}
       title={t("water.containers")}
       subtitle={subtitle}
-      onPress={() => onOpen(containers)}
+      onPress={() => navigation.navigate("Containers", { containers })}
     />
   );
 }

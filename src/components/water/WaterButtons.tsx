@@ -6,22 +6,21 @@ import { colors, insetSurface, sizes, space } from "@/constants/theme";
 import Columns from "@/src/components/layout/Columns";
 import AppText from "@/src/components/ui/AppText";
 import Tappable from "@/src/components/ui/Tappable";
+import type { ContainerSizes } from "@/src/features/water/waterForms";
 import { reportFailure } from "@/src/hooks/reportFailure";
 import { useFormats } from "@/src/hooks/useFormats";
-import { useContainers, useLogWater } from "@/src/hooks/useWater";
+import { useLogWater } from "@/src/hooks/useWater";
 import { t } from "@/src/i18n";
 import type { Day } from "@/src/records/fields";
 import { containerKinds } from "@/src/records/waterEntry";
 
-type Props = { day: Day };
+type Props = { day: Day; containers: ContainerSizes };
 
 const icons = { glass: PintGlassIcon, bottle: BeerBottleIcon };
 
-export default function WaterButtons({ day }: Props): ReactNode {
+export default function WaterButtons({ day, containers }: Props): ReactNode {
   const formats = useFormats();
-  const containers = useContainers();
   const logWater = useLogWater(day);
-  if (!containers) return null;
   return (
     <Columns minWidth={112} gap={space.sm}>
       {containerKinds.map((kind) => {

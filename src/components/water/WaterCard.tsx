@@ -6,20 +6,21 @@ import AppText from "@/src/components/ui/AppText";
 import Card from "@/src/components/ui/Card";
 import ProgressBar from "@/src/components/ui/ProgressBar";
 import Tappable from "@/src/components/ui/Tappable";
-import { formatWaterProgress, waterPercent } from "@/src/features/water/waterProgress";
+import type { ContainerSizes } from "@/src/features/water/waterForms";
+import {
+  formatWaterProgress,
+  waterPercent,
+  type WaterProgress,
+} from "@/src/features/water/waterProgress";
 import { useFormats } from "@/src/hooks/useFormats";
-import { useWaterProgress } from "@/src/hooks/useWater";
 import { t } from "@/src/i18n";
 import type { Day } from "@/src/records/fields";
 import WaterButtons from "./WaterButtons";
 
-type Props = { day: Day; onOpen: () => void };
+type Props = { day: Day; water: WaterProgress; containers: ContainerSizes; onOpen: () => void };
 
-/** It reads its own figures, so that a glass of water redraws nothing else on Today. */
-export default function WaterCard({ day, onOpen }: Props): ReactNode {
+export default function WaterCard({ day, water, containers, onOpen }: Props): ReactNode {
   const formats = useFormats();
-  const water = useWaterProgress(day);
-  if (!water) return null;
   const progress = t("water.progress", {
     amounts: formatWaterProgress(water, formats),
     percent: waterPercent(water),
@@ -35,7 +36,7 @@ export default function WaterCard({ day, onOpen }: Props): ReactNode {
         </Spread>
         <ProgressBar value={water.drunkMl} target={water.goalMl} color="water" />
       </Tappable>
-      <WaterButtons day={day} />
+      <WaterButtons day={day} containers={containers} />
     </Card>
   );
 }
