@@ -52,6 +52,9 @@ export const textStyles = {
 
 export type TextVariant = keyof typeof textStyles;
 
+/** Text that stays on screen grows only this much, which leaves room for what scrolls. */
+export const PINNED_TEXT_SCALE = 1.3;
+
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
 export const corners = { small: 8, control: 12, card: 16, round: 999 } as const;

@@ -76,3 +76,21 @@ test("a swipe on the week strip turns back a week", async ({ page }) => {
 
   await expect.poll(() => dateOf(days.first())).toBe(before - 7 * 86_400_000);
 });
+
+test("field, Save and Back fit above a small phone's keyboard, with text twice as large", async ({
+  page,
+}) => {
+  await logPorridge(page);
+  await tap(page, /^Porridge/);
+  const field = page.getByLabel("Amount", { exact: true });
+  await field.waitFor();
+
+  // What a keyboard of 260 points leaves of 320 by 568.
+  await page.setViewportSize({ width: 320, height: 308 });
+  await page.addStyleTag({ content: '[dir="auto"] { zoom: 2 }' });
+  await field.scrollIntoViewIfNeeded();
+
+  await expect(field).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole("button", { name: "Save" })).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole("button", { name: "Back" })).toBeInViewport({ ratio: 1 });
+});

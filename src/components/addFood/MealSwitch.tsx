@@ -1,7 +1,7 @@
 import { CaretDownIcon } from "phosphor-react-native/src/icons/CaretDown";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { colors, sizes, space } from "@/constants/theme";
+import { colors, sizes, space, PINNED_TEXT_SCALE } from "@/constants/theme";
 import Sheet from "@/src/components/layout/Sheet";
 import AppText from "@/src/components/ui/AppText";
 import OptionList from "@/src/components/ui/OptionList";
@@ -41,13 +41,13 @@ export default function MealSwitch({ slot, onChange }: Props): ReactNode {
         onPress={() => setChoosing(true)}
       >
         <View style={styles.title}>
-          <AppText variant="lead" maxFontSizeMultiplier={1.3}>
+          <AppText variant="lead" maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
             {name}
           </AppText>
           <CaretDownIcon size={sizes.iconSmall} weight="bold" color={colors.accent} />
         </View>
         {details.length > 0 && (
-          <AppText variant="tiny" color="muted" maxFontSizeMultiplier={1.3}>
+          <AppText variant="tiny" color="muted" maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
             {details.join(" · ")}
           </AppText>
         )}

@@ -3,7 +3,7 @@ import { CaretRightIcon } from "phosphor-react-native/src/icons/CaretRight";
 import { useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Calendar } from "react-native-calendars";
-import { colors, space } from "@/constants/theme";
+import { colors, space, PINNED_TEXT_SCALE } from "@/constants/theme";
 import Sheet from "@/src/components/layout/Sheet";
 import Spread from "@/src/components/layout/Spread";
 import AppText from "@/src/components/ui/AppText";
@@ -40,7 +40,9 @@ export default function CalendarSheet({ selected, latest, onSelect, onClose }: P
           label={t("days.previousMonth")}
           onPress={() => setMonth(monthOf(shiftDay(month.from, -1)))}
         />
-        <AppText variant="heading">{formatDay(month.from, "month")}</AppText>
+        <AppText variant="heading" maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
+          {formatDay(month.from, "month")}
+        </AppText>
         <IconButton
           icon={CaretRightIcon}
           label={t("days.nextMonth")}

@@ -2,7 +2,7 @@ import { XIcon } from "phosphor-react-native/src/icons/X";
 import type { ReactNode } from "react";
 import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { colors, corners, space } from "@/constants/theme";
+import { colors, corners, space, PINNED_TEXT_SCALE } from "@/constants/theme";
 import AppText from "@/src/components/ui/AppText";
 import IconButton from "@/src/components/ui/IconButton";
 import { t } from "@/src/i18n";
@@ -34,7 +34,12 @@ export default function Sheet({ title, onClose, children }: Props): ReactNode {
           style={[styles.sheet, { paddingBottom: insets.bottom }]}
         >
           <View style={styles.header}>
-            <AppText role="heading" variant="lead" numberOfLines={2}>
+            <AppText
+              role="heading"
+              variant="lead"
+              maxFontSizeMultiplier={PINNED_TEXT_SCALE}
+              numberOfLines={2}
+            >
               {title}
             </AppText>
             <IconButton kind="quiet" icon={XIcon} label={t("actions.close")} onPress={onClose} />

@@ -2,7 +2,7 @@ import { WarningCircleIcon } from "phosphor-react-native/src/icons/WarningCircle
 import { XIcon } from "phosphor-react-native/src/icons/X";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { colors, corners, sizes, space } from "@/constants/theme";
+import { colors, corners, sizes, space, PINNED_TEXT_SCALE } from "@/constants/theme";
 import AppText from "@/src/components/ui/AppText";
 import Button from "@/src/components/ui/Button";
 import IconButton from "@/src/components/ui/IconButton";
@@ -18,6 +18,7 @@ export default function ToastBar(): ReactNode {
       <AppText
         role="alert"
         variant="small"
+        maxFontSizeMultiplier={PINNED_TEXT_SCALE}
         numberOfLines={toast.failed ? undefined : 2}
         style={styles.message}
       >
@@ -39,5 +40,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: corners.control,
   },
-  message: { flex: 1, margin: space.sm },
+  message: { flex: 1, minWidth: 0, margin: space.sm },
 });

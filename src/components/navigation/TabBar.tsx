@@ -4,7 +4,7 @@ import {
 } from "@react-navigation/bottom-tabs";
 import { use, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { colors } from "@/constants/theme";
+import { colors, PINNED_TEXT_SCALE } from "@/constants/theme";
 import AppText from "@/src/components/ui/AppText";
 import Tappable from "@/src/components/ui/Tappable";
 
@@ -35,7 +35,7 @@ export default function TabBar({
             style={styles.tab}
           >
             {tabBarIcon?.({ focused, color: colors[ink], size: 24 })}
-            <AppText variant="tiny" color={ink} maxFontSizeMultiplier={1.4}>
+            <AppText variant="tiny" color={ink} maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
               {title}
             </AppText>
           </Tappable>

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { space } from "@/constants/theme";
+import { space, PINNED_TEXT_SCALE } from "@/constants/theme";
 import AppText from "@/src/components/ui/AppText";
 import HeaderRow from "./HeaderRow";
 
@@ -10,11 +10,11 @@ export default function TabHeader({ title, detail, actions }: Props): ReactNode 
   return (
     <HeaderRow actions={actions}>
       <View style={styles.titles}>
-        <AppText role="heading" variant="title">
+        <AppText role="heading" variant="title" maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
           {title}
         </AppText>
         {detail ? (
-          <AppText variant="heading" color="muted">
+          <AppText variant="heading" color="muted" maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
             {detail}
           </AppText>
         ) : null}

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { CaretLeftIcon } from "phosphor-react-native/src/icons/CaretLeft";
 import type { ReactNode } from "react";
+import { PINNED_TEXT_SCALE } from "@/constants/theme";
 import AppText from "@/src/components/ui/AppText";
 import IconButton from "@/src/components/ui/IconButton";
 import { t } from "@/src/i18n";
@@ -28,7 +29,12 @@ export default function TopBar({ title, actions }: Props): ReactNode {
       actions={actions}
     >
       {typeof title === "string" ? (
-        <AppText role="heading" variant="lead" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+        <AppText
+          role="heading"
+          variant="lead"
+          numberOfLines={2}
+          maxFontSizeMultiplier={PINNED_TEXT_SCALE}
+        >
           {title}
         </AppText>
       ) : (

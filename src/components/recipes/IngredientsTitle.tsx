@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { PINNED_TEXT_SCALE } from "@/constants/theme";
 import AppText from "@/src/components/ui/AppText";
 import { measures } from "@/src/features/numbers/measures";
 import { recipeNutrients } from "@/src/features/recipes/recipeFood";
@@ -10,10 +11,10 @@ export default function IngredientsTitle(): ReactNode {
   const kcal = useFormats().amount(recipeNutrients(useIngredients()).kcal, measures.kcal);
   return (
     <>
-      <AppText role="heading" variant="lead" maxFontSizeMultiplier={1.3}>
+      <AppText role="heading" variant="lead" maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
         {t("recipe.ingredients")}
       </AppText>
-      <AppText variant="tiny" color="muted" maxFontSizeMultiplier={1.3}>
+      <AppText variant="tiny" color="muted" maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
         {t("addFood.soFar", { kcal })}
       </AppText>
     </>

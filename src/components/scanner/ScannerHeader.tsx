@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { XIcon } from "phosphor-react-native/src/icons/X";
 import type { ReactNode } from "react";
+import { PINNED_TEXT_SCALE } from "@/constants/theme";
 import HeaderRow from "@/src/components/navigation/HeaderRow";
 import AppText from "@/src/components/ui/AppText";
 import IconButton from "@/src/components/ui/IconButton";
@@ -17,7 +18,7 @@ export default function ScannerHeader({ actions }: Props): ReactNode {
       }
       actions={actions}
     >
-      <AppText role="heading" variant="lead" maxFontSizeMultiplier={1.3}>
+      <AppText role="heading" variant="lead" maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
         {t("scanner.title")}
       </AppText>
     </HeaderRow>

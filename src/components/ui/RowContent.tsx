@@ -1,6 +1,6 @@
 import type { Icon } from "phosphor-react-native";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { colors, corners, space } from "@/constants/theme";
 import AppText from "./AppText";
 
@@ -16,9 +16,10 @@ export default function RowContent({
   danger,
   children,
 }: Props): ReactNode {
+  const hasRoomForIcon = useWindowDimensions().fontScale < 1.5;
   return (
     <View style={styles.row}>
-      {Glyph && (
+      {Glyph && hasRoomForIcon && (
         <View style={styles.badge}>
           <Glyph size={20} weight="fill" color={danger ? colors.danger : colors.accent} />
         </View>

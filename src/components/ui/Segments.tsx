@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { colors, corners, insetSurface, space } from "@/constants/theme";
+import { colors, corners, insetSurface, space, PINNED_TEXT_SCALE } from "@/constants/theme";
 import AppText from "./AppText";
 import type { ChoiceProps } from "./choice";
 import Tappable from "./Tappable";
@@ -31,7 +31,12 @@ export default function Segments<Value extends string | number>({
             onPress={() => onChange(option)}
             style={[styles.segment, chosen && styles.thumb]}
           >
-            <AppText variant="label" color={chosen ? "onAccent" : "muted"} centered>
+            <AppText
+              variant="label"
+              color={chosen ? "onAccent" : "muted"}
+              centered
+              maxFontSizeMultiplier={tabs ? PINNED_TEXT_SCALE : 2}
+            >
               {nameOf(option)}
             </AppText>
           </Tappable>
