@@ -18,6 +18,7 @@ import { reportFailure } from "@/src/hooks/reportFailure";
 import { useFoodFinder } from "@/src/hooks/useFoodFinder";
 import { useLastAction } from "@/src/hooks/useLastAction";
 import { useLogging } from "@/src/hooks/useLogging";
+import { useClearedToast } from "@/src/hooks/useToast";
 import { t } from "@/src/i18n";
 
 type Props = StaticScreenProps<{ slot: FoodDestination }>;
@@ -29,6 +30,7 @@ export default function AddFoodScreen({ route }: Props): ReactNode {
   const { tab, query, offers, typedMeal } = finder;
   const { addFoods } = useLogging();
   const { finish } = useLastAction();
+  useClearedToast();
   const name = finder.text.trim();
 
   const onOpen = (offer: FoodOffer): void => navigation.navigate("Portion", { offer, slot });

@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import AppText from "@/src/components/ui/AppText";
-import Note from "@/src/components/ui/Note";
 import { measures } from "@/src/features/numbers/measures";
 import { useFormats } from "@/src/hooks/useFormats";
 import { t } from "@/src/i18n";
@@ -19,7 +18,7 @@ export default function FoodHeading({ food }: Props): ReactNode {
       </AppText>
       {food.brand && <AppText color="muted">{food.brand}</AppText>}
       {!food.servingsOnly && (
-        <Note>
+        <AppText variant="tiny" color="muted">
           {t("portion.per100", {
             unit: food.baseUnit,
             kcal: amount(kcal, measures.kcal),
@@ -27,7 +26,7 @@ export default function FoodHeading({ food }: Props): ReactNode {
             carbs: amount(carbG, measures.g),
             fat: amount(fatG, measures.g),
           })}
-        </Note>
+        </AppText>
       )}
     </View>
   );

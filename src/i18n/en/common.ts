@@ -54,7 +54,7 @@ export const common = {
     keepEditing: "Keep editing",
   },
   toast: {
-    deleted: "{{name}} deleted",
+    deleted: "Deleted: {{name}}",
     notSaved: "Couldn't save that. Check that your phone has free space, then try again.",
   },
   trouble: {

@@ -9,6 +9,7 @@ it.each([
   ["bananas", "Banana"],
   ["rice", "Rice, white, cooked"],
   ["orange", "Orange"],
+  ["cereal", "Cornflakes"],
   ["cheese", "Cheddar"],
   ["zucchini", "Courgette, raw"],
   ["chocolate milk", "Chocolate milk"],
