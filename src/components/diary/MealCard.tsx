@@ -9,6 +9,7 @@ import RowGroup from "@/src/components/ui/RowGroup";
 import { totalNutrients } from "@/src/features/diary/nutrients";
 import { measures } from "@/src/features/numbers/measures";
 import { useFormats } from "@/src/hooks/useFormats";
+import { useIsTextLarge } from "@/src/hooks/useIsTextLarge";
 import { t } from "@/src/i18n";
 import type { FoodEntry, Meal } from "@/src/records/foodEntry";
 import EntryRow from "./EntryRow";
@@ -38,6 +39,7 @@ export default function MealCard({
   ...menu
 }: Props): ReactNode {
   const formats = useFormats();
+  const textIsLarge = useIsTextLarge();
   const name = t(`meals.${meal}`);
   const total = totalNutrients(entries);
   const summary =
@@ -45,9 +47,11 @@ export default function MealCard({
   return (
     <RowGroup>
       <View style={styles.header}>
-        <MacroDoughnut nutrients={total} size={36} thickness={5} />
+        {!textIsLarge && <MacroDoughnut nutrients={total} size={36} thickness={5} />}
         <View accessible role="heading" aria-label={`${name}, ${summary}`} style={styles.titles}>
-          <AppText variant="heading">{name}</AppText>
+          <AppText variant="heading" maxFontSizeMultiplier={1.7}>
+            {name}
+          </AppText>
           {entries.length > 0 ? (
             <AppText variant="amount" color="accent">
               {summary}

@@ -3,6 +3,7 @@ import { useRef, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 import { colors, sizes, space } from "@/constants/theme";
+import { useIsTextLarge } from "@/src/hooks/useIsTextLarge";
 import { t } from "@/src/i18n";
 import AppText from "./AppText";
 import Tappable from "./Tappable";
@@ -25,6 +26,7 @@ export default function DeletableRow({
   onPress,
   onDelete,
 }: Props): ReactNode {
+  const textIsLarge = useIsTextLarge();
   const swipeable = useRef<SwipeableMethods>(null);
 
   function deleteRow(): void {
@@ -49,9 +51,9 @@ export default function DeletableRow({
         onPress={onPress}
         accessibilityActions={[{ name: "delete", label: t("actions.delete") }]}
         onAccessibilityAction={onDelete}
-        style={styles.row}
+        style={[styles.row, !textIsLarge && styles.sideBySide]}
       >
-        <View style={styles.texts}>
+        <View style={!textIsLarge && styles.texts}>
           <AppText numberOfLines={2}>{title}</AppText>
           {detail ? (
             <AppText variant="small" color="muted" numberOfLines={2}>
@@ -69,12 +71,10 @@ const styles = StyleSheet.create({
   face: { backgroundColor: colors.card },
   row: {
     minHeight: 56,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: space.md,
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },
+  sideBySide: { flexDirection: "row", alignItems: "center", gap: space.md },
   texts: { flex: 1 },
   action: {
     width: ACTION_WIDTH,

@@ -1,7 +1,8 @@
 import type { Icon } from "phosphor-react-native";
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { colors, corners, space } from "@/constants/theme";
+import { useIsTextLarge } from "@/src/hooks/useIsTextLarge";
 import AppText from "./AppText";
 
 export type RowProps = { icon?: Icon; title: string; subtitle?: string; danger?: boolean };
@@ -16,10 +17,10 @@ export default function RowContent({
   danger,
   children,
 }: Props): ReactNode {
-  const hasRoomForIcon = useWindowDimensions().fontScale < 1.5;
+  const textIsLarge = useIsTextLarge();
   return (
     <View style={styles.row}>
-      {Glyph && hasRoomForIcon && (
+      {Glyph && !textIsLarge && (
         <View style={styles.badge}>
           <Glyph size={20} weight="fill" color={danger ? colors.danger : colors.accent} />
         </View>
