@@ -6,7 +6,7 @@ import { resumeDeletion } from "@/src/services/account/deletion";
 import { clearStraySession } from "@/src/services/account/session";
 import type { Sync } from "@/src/services/account/sync";
 import type { Database } from "@/src/storage/database";
-import { countPending } from "@/src/storage/pendingRows";
+import { countAwaitingSync } from "@/src/storage/pendingRows";
 import { showToast } from "@/src/stores/toastStore";
 import { useOnReturn } from "./useOnReturn";
 import { useRuntime } from "./useRuntime";
@@ -50,7 +50,7 @@ function syncAfterChanges(database: Database, sync: Sync): () => void {
     clearTimeout(timer);
     timer = undefined;
     // What a sync brought in is a change too, but leaves nothing to send.
-    const pendingCount = await database.read(countPending).catch(() => undefined);
+    const pendingCount = await database.read(countAwaitingSync).catch(() => undefined);
     if (pendingCount !== 0) await sync.run();
   }
 

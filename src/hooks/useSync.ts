@@ -7,7 +7,7 @@ import {
   type SyncStatus,
 } from "@/src/records/syncState";
 import { createSync, type Sync, type SyncActivity } from "@/src/services/account/sync";
-import { countPending } from "@/src/storage/pendingRows";
+import { countAwaitingSync } from "@/src/storage/pendingRows";
 import { readSyncState } from "@/src/storage/syncState";
 import { useRuntime, type Runtime } from "./useRuntime";
 import { useStored } from "./useStored";
@@ -46,8 +46,7 @@ export function useSyncReport(): SyncReport | undefined {
   const activity = useStore(useSync().activity);
   const stored = useStored(["syncState"], [syncState.key, ...recordKinds], async (sql) => {
     const state = await readSyncState(sql);
-    // Without an account every row is pending, and counting them would grow with the diary.
-    return { ...state, pendingCount: state.session ? await countPending(sql) : 0 };
+    return { ...state, pendingCount: await countAwaitingSync(sql) };
   });
   if (!stored) return undefined;
   return {

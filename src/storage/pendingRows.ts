@@ -2,6 +2,7 @@ import { recordKinds, type RecordKind, type RecordOf } from "@/src/records/kinds
 import type { SyncRow } from "@/src/records/syncProtocol";
 import type { Reader, Transaction } from "./database";
 import { selectRecords, tables } from "./records";
+import { readSyncState } from "./syncState";
 
 /** The last id of each kind that has been dealt with. */
 export type Bookmarks = Partial<Record<RecordKind, string>>;
@@ -12,6 +13,11 @@ export async function countPending(sql: Reader): Promise<number> {
   );
   const [row] = await sql.all<{ total: number }>(`SELECT ${counts.join(" + ")} AS total`);
   return row?.total ?? 0;
+}
+
+/** Without an account every row is pending, and counting them would grow with the diary. */
+export async function countAwaitingSync(sql: Reader): Promise<number> {
+  return (await readSyncState(sql)).session ? countPending(sql) : 0;
 }
 
 export async function readPendingRows(
