@@ -4,8 +4,8 @@ import { saveSetting } from "@/src/storage/phoneSettings";
 import { saveRecords } from "@/src/storage/records";
 import { deleteAllData, launchSignedIn } from "@/tests/support/account";
 import { launchApp } from "@/tests/support/app";
+import { DAY_MS } from "@/tests/support/dates";
 import { aFood, eat, openTestDiary } from "@/tests/support/diary";
-import { DAY_MS } from "@/tests/support/reminders";
 import { openSetting, tap, wait } from "@/tests/support/user";
 import { diaryOnDisk, everyRow } from "@/tests/support/wiped";
 

@@ -1,7 +1,7 @@
 import { daysIn } from "@/src/features/days/calendar";
 import { launchApp } from "@/tests/support/app";
-import { TODAY } from "@/tests/support/dates";
-import { DAY_MS, firedOn, HOUR_MS, wholeDay } from "@/tests/support/reminders";
+import { DAY_MS, HOUR_MS, TODAY } from "@/tests/support/dates";
+import { firedOn, wholeDay } from "@/tests/support/reminders";
 import { fill, openSetting, tap, toggle, wait } from "@/tests/support/user";
 
 async function reachGoalAtHalfPastTwo() {

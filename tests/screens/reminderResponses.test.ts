@@ -2,7 +2,7 @@ import { act, screen } from "@testing-library/react-native";
 import { changeReminders } from "@/src/services/reminders";
 import { saveRecords } from "@/src/storage/records";
 import { launchApp } from "@/tests/support/app";
-import { DAY_MS, HOUR_MS } from "@/tests/support/reminders";
+import { DAY_MS, HOUR_MS } from "@/tests/support/dates";
 import { fill, openSetting, settle, tap, wait } from "@/tests/support/user";
 
 async function beReminded() {

@@ -1,9 +1,9 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { saveRecords } from "@/src/storage/records";
 import { launchApp } from "@/tests/support/app";
-import { TODAY } from "@/tests/support/dates";
+import { DAY_MS, HOUR_MS, TODAY } from "@/tests/support/dates";
 import { aDrink, usRegion } from "@/tests/support/diary";
-import { DAY_MS, firedOn, HOUR_MS } from "@/tests/support/reminders";
+import { firedOn } from "@/tests/support/reminders";
 import { fill, openSetting, returnToApp, tap, toggle, wait } from "@/tests/support/user";
 
 async function turnOn(options) {

@@ -2,8 +2,8 @@ import { defaultGoals } from "@/src/features/goals/suggestTargets";
 import { activityKey } from "@/src/records/activityDay";
 import { weightKey } from "@/src/records/weightEntry";
 import { putRecords } from "@/src/storage/records";
-import { NOW, TODAY } from "@/tests/support/dates";
-import { accountWithPhones, beforeReplyTo, DAY_MS, offline, syncInTurn } from "./support/phone";
+import { DAY_MS, NOW, TODAY } from "@/tests/support/dates";
+import { accountWithPhones, beforeReplyTo, offline, syncInTurn } from "./support/phone";
 
 const stoppedAt = (offsetMs) => ({ clock: { now: () => new Date(NOW.getTime() + offsetMs) } });
 const aDayAhead = { clock: { now: () => new Date(Date.now() + DAY_MS) } };

@@ -3,16 +3,9 @@ import { activityKey } from "@/src/records/activityDay";
 import { weightKey } from "@/src/records/weightEntry";
 import { recordSteps } from "@/src/services/steps";
 import { readRecordsById, saveRecords, selectRecords } from "@/src/storage/records";
-import { NOW, TODAY, YESTERDAY } from "@/tests/support/dates";
+import { DAY_MS, NOW, TODAY, YESTERDAY } from "@/tests/support/dates";
 import { aDrink } from "@/tests/support/diary";
-import {
-  accountWithPhones,
-  beforeReplyTo,
-  DAY_MS,
-  offline,
-  online,
-  syncInTurn,
-} from "./support/phone";
+import { accountWithPhones, beforeReplyTo, offline, online, syncInTurn } from "./support/phone";
 import { serverRecords } from "./support/server";
 
 const seeds = Array.from({ length: Number(process.env.SYNC_SEEDS ?? 3) }, (_, index) => index + 1);

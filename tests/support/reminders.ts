@@ -1,9 +1,6 @@
 import { lightFormat } from "date-fns/lightFormat";
 import { dayOf } from "@/src/features/days/calendar";
 
-export const HOUR_MS = 3_600_000;
-export const DAY_MS = 24 * HOUR_MS;
-
 /** The default schedule: 09:00 to 21:00, every 120 minutes. */
 export const wholeDay = ["09:00", "11:00", "13:00", "15:00", "17:00", "19:00", "21:00"];
 

@@ -8,15 +8,11 @@ import { useScreenForm } from "@/src/hooks/useScreenForm";
 import { t } from "@/src/i18n";
 import type { PortionEntry } from "@/src/records/foodEntry";
 import CountAsWaterField from "./CountAsWaterField";
+import type { EntryFormProps } from "./entryFormProps";
 import MealField from "./MealField";
 import PortionFields from "./PortionFields";
 
-type Props = {
-  entry: PortionEntry;
-  actions: ReactNode;
-  onSave: (entry: PortionEntry) => Promise<void>;
-  onDelete: () => Promise<void>;
-};
+type Props = EntryFormProps<PortionEntry>;
 
 export default function PortionEntryForm({ entry, actions, onSave, onDelete }: Props): ReactNode {
   const food = entry.foodSnapshot;

@@ -5,14 +5,10 @@ import { useFormats } from "@/src/hooks/useFormats";
 import { useScreenForm } from "@/src/hooks/useScreenForm";
 import { t } from "@/src/i18n";
 import type { TotalsEntry } from "@/src/records/foodEntry";
+import type { EntryFormProps } from "./entryFormProps";
 import TotalsFields from "./TotalsFields";
 
-type Props = {
-  entry: TotalsEntry;
-  actions: ReactNode;
-  onSave: (entry: TotalsEntry) => Promise<void>;
-  onDelete: () => Promise<void>;
-};
+type Props = EntryFormProps<TotalsEntry>;
 
 export default function TotalsEntryForm({ entry, actions, onSave, onDelete }: Props): ReactNode {
   const { form, submit, finish } = useScreenForm(totalsForm(entry, useFormats()), (totals) =>

@@ -13,8 +13,6 @@ import { englishRegion, ids, stored } from "@/tests/support/diary";
 import { memorySqlite } from "@/tests/support/nodeSqlite";
 import { anAddress, PASSWORD } from "./server";
 
-export const DAY_MS = 86_400_000;
-
 /** What a phone's `network` can be set to. */
 export const online = (_, send) => send();
 export const offline = () => Promise.reject(new CloudError("unreachable"));

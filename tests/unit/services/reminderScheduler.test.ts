@@ -8,9 +8,9 @@ import { recordSteps } from "@/src/services/steps";
 import { saveWeight } from "@/src/services/weights";
 import { putRecords, saveRecords, setDeleted } from "@/src/storage/records";
 import { wipe } from "@/src/storage/wipe";
-import { NOW, TODAY, YESTERDAY } from "@/tests/support/dates";
+import { DAY_MS, HOUR_MS, NOW, TODAY, YESTERDAY } from "@/tests/support/dates";
 import { aDrink, aFood, eat, openTestDiary } from "@/tests/support/diary";
-import { DAY_MS, firedOn, HOUR_MS, wholeDay } from "@/tests/support/reminders";
+import { firedOn, wholeDay } from "@/tests/support/reminders";
 
 const restOfToday = ["13:00", "15:00", "17:00", "19:00", "21:00"];
 let database, notifications, scheduler;

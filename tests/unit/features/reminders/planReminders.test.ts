@@ -5,7 +5,8 @@ import { clock } from "@/src/device/clock";
 import { dayOf, daysIn, shiftDay } from "@/src/features/days/calendar";
 import { planReminders } from "@/src/features/reminders/planReminders";
 import { reminderSettings } from "@/src/records/reminderSettings";
-import { DAY_MS, firedOn, wholeDay } from "@/tests/support/reminders";
+import { DAY_MS } from "@/tests/support/dates";
+import { firedOn, wholeDay } from "@/tests/support/reminders";
 
 /** Plans once, then leaves the phone alone for some days. */
 async function leaveShut({ now, days, zone = "Europe/Berlin", goalReached = false, ...changes }) {
